@@ -11,7 +11,7 @@ export function getChunkIndex(offset: number): number {
 }
 
 /** Returns a copy, shorter than `length` at the end of the file. */
-export function readChunkedFile(file: ChunkedFile, offset: number, length: number): Uint8Array {
+export function readChunkedFile(file: ChunkedFile, offset: number, length: number): Uint8Array<ArrayBuffer> {
     const bytes = new Uint8Array(Math.max(0, Math.min(length, file.byteCount - offset)));
     for (let copiedCount = 0; copiedCount < bytes.length;) {
         const view = getChunkView(file, offset + copiedCount, bytes.length - copiedCount);

@@ -1,6 +1,6 @@
 import { createEmitter, type Unsubscribe } from '../../src/services/emitter';
 import type { FileDirectory, FileHandle, FileStorage } from '../../src/services/fileStorage';
-import { readChunkedFile, writeChunkedFile, type ChunkedFile } from './chunkedFile';
+import { type ChunkedFile, readChunkedFile, writeChunkedFile } from './chunkedFile';
 
 export const DEFAULT_FREE_BYTES = 32_000_000_000;
 
@@ -16,7 +16,7 @@ export interface MemoryFileStorage extends FileStorage {
     setFreeBytes(byteCount: number): void;
     countOpenHandles(): number;
     /** Returns the content of the file that `getFileUri` named. Throws if it is missing. */
-    readUri(uri: string): Uint8Array;
+    readUri(uri: string): Uint8Array<ArrayBuffer>;
     onChange(listener: (change: FileChange) => void): Unsubscribe;
 }
 
