@@ -73,6 +73,8 @@ export function createAudioCapture({
 
         const startResult = await audioSource.start();
         if (stream !== attempt) return;
+        // A call makes every start fail until it ends.
+        if (startResult === 'FAILED' && status === 'INTERRUPTED') return closeStream('INTERRUPTION', status);
         if (startResult !== 'STARTED') return closeStream('INPUT_LOST', startResult);
 
         attempt.isOpen = true;
