@@ -43,6 +43,27 @@ describe('interruptions', () => {
         expect(statuses).toEqual([]);
     });
 
+    it('drops buffers of the old stream while its stop is pending', async () => {
+        const { audioSource, capture } = await acquireCapture();
+        jest.spyOn(audioSource, 'stop').mockReturnValue(new Promise(() => {}));
+
+        audioSource.emitInterruption('INPUT_CHANGED');
+        audioSource.emitSamples(createSilence(0.1));
+
+        expect(capture.history.getEndIndex()).toBe(0);
+    });
+
+    it('ignores the result of a start that was pending when the interruption began', async () => {
+        const fixture = createCaptureFixture();
+        jest.spyOn(fixture.audioSource, 'start').mockReturnValue(new Promise((resolve) => setTimeout(resolve, 100, 'STARTED')));
+        const { audioSource, statuses } = await acquireCapture(fixture);
+
+        audioSource.emitInterruption('BEGAN');
+        await jest.advanceTimersByTimeAsync(100);
+
+        expect(statuses).toEqual(['INTERRUPTED']);
+    });
+
     it('reports NO_DEVICE when the only input is removed', async () => {
         const { audioSource, statuses } = await acquireCapture();
 

@@ -193,6 +193,17 @@ describe('overlapping calls', () => {
         expect(results).toMatchObject([{ reason: 'USER', take: { durationMs: 500 } }]);
     });
 
+    it('keeps the next recording when a stopped one fails to begin', async () => {
+        const { recorder, takeRepository } = await acquireCapture();
+        jest.spyOn(takeRepository, 'beginTake').mockRejectedValueOnce(new Error('Disk full'));
+
+        void recorder.startRecording(DEFAULT_SETTINGS);
+        recorder.stopRecording();
+        await recorder.startRecording(DEFAULT_SETTINGS);
+
+        expect(recorder.getProgress()).toMatchObject({ takeName: 'Take 1' });
+    });
+
     it('keeps no take when it stops before any sample', async () => {
         const { fileStorage, recorder, results } = await acquireCapture();
         const initialFreeBytes = fileStorage.getFreeBytes();
