@@ -19,7 +19,7 @@ export interface PitchShifter {
 }
 
 /** 0.37 s of audio, which Hermes shifts in about 3 ms. */
-const BLOCKS_PER_CHUNK = 64;
+export const BLOCKS_PER_CHUNK = 64;
 
 /** A yield can cost a whole display frame, so a step renders chunks for this long before it yields. */
 const STEP_DURATION_MS = 18;
@@ -34,12 +34,12 @@ async function writeShiftedAudio(
     let writtenCount = 0;
     let stepEndMs = -Infinity;
     for (const chunk of shiftPcm(reader, track, BLOCKS_PER_CHUNK)) {
-        if (performance.now() >= stepEndMs) {
+        if (Date.now() >= stepEndMs) {
             options.onProgress?.(writtenCount / reader.sampleCount);
             await yieldToEventLoop();
             // React Native's AbortSignal has neither `throwIfAborted` nor `reason`.
             if (options.signal?.aborted) throw new Error('Render aborted by options.signal');
-            stepEndMs = performance.now() + STEP_DURATION_MS;
+            stepEndMs = Date.now() + STEP_DURATION_MS;
         }
         writer.appendPcm(chunk);
         writtenCount += chunk.length;

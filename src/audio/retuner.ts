@@ -1,10 +1,11 @@
+import { AppState } from 'react-native';
 import type { GradedFrames } from '../analysis/gradedFrames';
 import type { FileStorage } from '../services/fileStorage';
 import { getTakeTuningSettings, type Take } from '../storage/take';
 import { RETUNED_DIRECTORY } from '../storage/takePaths';
-import { startForegroundTimeout } from './foregroundTimeout';
 import type { PitchShifter, RenderOptions } from './pitchShifter';
 import { getRetunedPath } from './retunedPaths';
+import { createWatchdog } from './watchdog';
 
 /** Keeps one retuned file, the latest, and runs one render at a time. */
 export interface Retuner {
@@ -49,12 +50,14 @@ export function createRetuner({ pitchShifter, fileStorage }: RetunerDependencies
     function renderWithTimeout(take: Take, frames: GradedFrames, { onProgress, signal }: RenderOptions): Promise<string> {
         return new Promise((resolve, reject) => {
             const controller = new AbortController();
-            const timeout = startForegroundTimeout(PROGRESS_TIMEOUT_MS, () =>
-                abortRender(`no progress for ${PROGRESS_TIMEOUT_MS} ms`)
+            const watchdog = createWatchdog(PROGRESS_TIMEOUT_MS, () => abortRender(`no progress for ${PROGRESS_TIMEOUT_MS} ms`));
+            const appStateSubscription = AppState.addEventListener('change', (appState) =>
+                appState === 'background' ? watchdog.stop() : watchdog.start()
             );
 
             function removeListeners(): void {
-                timeout.cancel();
+                watchdog.stop();
+                appStateSubscription.remove();
                 signal?.removeEventListener('abort', handleAbort);
             }
             function abortRender(cause: string): void {
@@ -66,12 +69,13 @@ export function createRetuner({ pitchShifter, fileStorage }: RetunerDependencies
                 abortRender('options.signal');
             }
             function handleProgress(fraction: number): void {
-                timeout.restart();
+                watchdog.reset();
                 onProgress?.(fraction);
             }
 
             abortActiveRender = abortRender;
             signal?.addEventListener('abort', handleAbort);
+            watchdog.start();
             pitchShifter
                 .render(take, frames, { onProgress: handleProgress, signal: controller.signal })
                 .finally(removeListeners)

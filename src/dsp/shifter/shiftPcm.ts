@@ -1,4 +1,4 @@
-import { crossfadeBlock, resampleBlock } from './resample';
+import { crossfadeBlock, extrapolateSample, resampleBlock } from './resample';
 import { interpolatePeriod, interpolateRatio, type ShiftTrack } from './shiftTrack';
 
 export interface PcmSource {
@@ -21,12 +21,15 @@ const INPUT_MARGIN = 2 * MAXIMUM_DRIFT;
 /** A block starts reading at least this far before the end, so that it and the next crossfade stay inside the audio. */
 const END_MARGIN = 3 * BLOCK_SIZE;
 
-/** Returns `count` samples from `startIndex`, with zeros outside the audio. */
+/** Returns `count` samples from `startIndex`, padded with zeros outside the audio. */
 function readPaddedPcm(source: PcmSource, startIndex: number, count: number): Int16Array {
     const pcm = new Int16Array(count);
     const firstIndex = Math.max(0, startIndex);
     const endIndex = Math.min(source.sampleCount, startIndex + count);
-    pcm.set(source.readPcm(firstIndex, endIndex - firstIndex), firstIndex - startIndex);
+    const paddingCount = firstIndex - startIndex;
+    pcm.set(source.readPcm(firstIndex, endIndex - firstIndex), paddingCount);
+    // A take can start in the middle of a note, and interpolation after its first sample reads the one before it.
+    if (paddingCount > 0) pcm[paddingCount - 1] = extrapolateSample(pcm[paddingCount], pcm[paddingCount + 1]);
     return pcm;
 }
 
@@ -58,7 +61,8 @@ export function* shiftPcm(source: PcmSource, track: ShiftTrack, blocksPerChunk: 
             const blockStart = chunkStart + offset;
             const writeCentre = blockStart + BLOCK_SIZE / 2;
             const writeRatio = interpolateRatio(track, writeCentre);
-            if (writeRatio === null && drift === 0) continue;
+            const isCopy = drift === 0 && (writeRatio === null || writeRatio === 1);
+            if (isCopy) continue;
 
             // The first block after a shifted passage keeps these values, and so crossfades back to the input.
             let ratio = 1;
@@ -70,9 +74,9 @@ export function* shiftPcm(source: PcmSource, track: ShiftTrack, blocksPerChunk: 
             }
 
             const block = output.subarray(offset, offset + BLOCK_SIZE);
-            resampleBlock(input, INPUT_MARGIN + offset + splicedDrift, ratio, block);
+            resampleBlock(input, INPUT_MARGIN + offset, splicedDrift, ratio, block);
             if (splicedDrift !== drift) {
-                resampleBlock(input, INPUT_MARGIN + offset + drift, ratio, outgoingBlock);
+                resampleBlock(input, INPUT_MARGIN + offset, drift, ratio, outgoingBlock);
                 crossfadeBlock(outgoingBlock, block);
             }
             drift = splicedDrift + (ratio - 1) * BLOCK_SIZE;
