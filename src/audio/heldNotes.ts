@@ -2,27 +2,34 @@ import type { GradedFrames } from '../analysis/gradedFrames';
 import { VIBRATO_WINDOW_FRAMES } from '../analysis/vibrato';
 import { findTarget } from '../music/tuning';
 
-/** The voiced frames [`startIndex`, `endIndex`), in which the player aims at the target `noteIndex`. */
-export interface HeldNote {
+/** The voiced frames [`startIndex`, `endIndex`). */
+interface FrameRange {
     startIndex: number;
     endIndex: number;
-    noteIndex: number;
 }
 
-/** A held note before its glides are trimmed. */
-interface Run extends HeldNote {
+/** A note without the glides into and out of it. */
+export interface HeldNote extends FrameRange {
+    targetPitch: number;
+}
+
+/** A note with its glides. */
+interface Run extends FrameRange {
     meanPitch: number;
 }
 
 /** 35 ms. Anything shorter is a detector error or part of a note change. */
 const MINIMUM_NOTE_FRAMES = 3;
 
-/** Adjacent runs that are closer than this are one note near the midpoint of two targets, and not two notes. */
-const MINIMUM_INTERVAL_SEMITONES = 0.25;
+/** Adjacent runs with closer means are one note that strays across the midpoint of two targets, unless a step separates them. */
+const MINIMUM_INTERVAL_SEMITONES = 0.5;
 
-/** A run shorter than half a vibrato cycle (116 ms) must be further from its neighbour to be a note of its own. */
-const SHORT_RUN_FRAMES = 10;
-const MINIMUM_SHORT_RUN_INTERVAL_SEMITONES = 0.5;
+/** A step moves the pitch this far between `STEP_RADIUS_FRAMES` before a boundary and as many after it. */
+const MINIMUM_STEP_SEMITONES = 0.25;
+const STEP_RADIUS_FRAMES = 2;
+
+/** 116 ms. Vibrato crosses a boundary as fast as a step does, but returns within half a cycle. */
+const VIBRATO_PEAK_FRAMES = 10;
 
 /**
  * A frame near the edge of a run is part of a glide when it is this much closer to the adjacent note than the frame one vibrato
@@ -30,31 +37,33 @@ const MINIMUM_SHORT_RUN_INTERVAL_SEMITONES = 0.5;
  */
 const GLIDE_THRESHOLD_SEMITONES = 0.15;
 
-function getLength({ startIndex, endIndex }: HeldNote): number {
+function getLength({ startIndex, endIndex }: FrameRange): number {
     return endIndex - startIndex;
 }
 
 /** Returns the frames from `startIndex` that share its target. In a rest, `meanPitch` is 0. */
-function readRun({ pitch, noteIndex }: GradedFrames, startIndex: number): Run {
-    const frameCount = pitch.length;
+function readRun({ gradedPitch, noteIndex }: GradedFrames, startIndex: number): Run {
+    const frameCount = noteIndex.length;
     const runNoteIndex = noteIndex[startIndex];
     let endIndex = startIndex;
     let pitchSum = 0;
-    for (; endIndex < frameCount && noteIndex[endIndex] === runNoteIndex; endIndex++) pitchSum += pitch[endIndex];
-    return { startIndex, endIndex, noteIndex: runNoteIndex, meanPitch: pitchSum / (endIndex - startIndex) };
+    for (; endIndex < frameCount && noteIndex[endIndex] === runNoteIndex; endIndex++) pitchSum += gradedPitch[endIndex];
+    return { startIndex, endIndex, meanPitch: pitchSum / (endIndex - startIndex) };
 }
 
-function isSameNote(earlier: Run, later: Run): boolean {
-    const hasShortRun = Math.min(getLength(earlier), getLength(later)) < SHORT_RUN_FRAMES;
-    const minimumInterval = hasShortRun ? MINIMUM_SHORT_RUN_INTERVAL_SEMITONES : MINIMUM_INTERVAL_SEMITONES;
-    return earlier.endIndex === later.startIndex && Math.abs(later.meanPitch - earlier.meanPitch) < minimumInterval;
+function isSameNote(earlier: Run, later: Run, { pitch, tuning }: GradedFrames): boolean {
+    const boundaryIndex = later.startIndex;
+    if (earlier.endIndex !== boundaryIndex) return false;
+    if (findTarget(earlier.meanPitch, tuning) === findTarget(later.meanPitch, tuning)) return true;
+    if (Math.abs(later.meanPitch - earlier.meanPitch) >= MINIMUM_INTERVAL_SEMITONES) return false;
+    if (Math.min(getLength(earlier), getLength(later)) < VIBRATO_PEAK_FRAMES) return true;
+    return Math.abs(pitch[boundaryIndex + STEP_RADIUS_FRAMES] - pitch[boundaryIndex - STEP_RADIUS_FRAMES]) < MINIMUM_STEP_SEMITONES;
 }
 
-function mergeRuns(earlier: Run, later: Run, { tuning }: GradedFrames): Run {
-    const { startIndex } = earlier;
-    const { endIndex } = later;
-    const meanPitch = (earlier.meanPitch * getLength(earlier) + later.meanPitch * getLength(later)) / (endIndex - startIndex);
-    return { startIndex, endIndex, meanPitch, noteIndex: findTarget(meanPitch, tuning).noteIndex };
+function mergeRuns(earlier: Run, later: Run): Run {
+    const range = { startIndex: earlier.startIndex, endIndex: later.endIndex };
+    const pitchSum = earlier.meanPitch * getLength(earlier) + later.meanPitch * getLength(later);
+    return { ...range, meanPitch: pitchSum / getLength(range) };
 }
 
 function findRuns(frames: GradedFrames): Run[] {
@@ -63,8 +72,8 @@ function findRuns(frames: GradedFrames): Run[] {
     while (index < frames.pitch.length) {
         const run = readRun(frames, index);
         const lastIndex = runs.length - 1;
-        if (lastIndex >= 0 && isSameNote(runs[lastIndex], run)) {
-            runs[lastIndex] = mergeRuns(runs[lastIndex], run, frames);
+        if (lastIndex >= 0 && isSameNote(runs[lastIndex], run, frames)) {
+            runs[lastIndex] = mergeRuns(runs[lastIndex], run);
         } else if (run.meanPitch !== 0) {
             runs.push(run);
         }
@@ -93,7 +102,7 @@ export function findHeldNotes(frames: GradedFrames): HeldNote[] {
         const note = {
             startIndex: run.startIndex + countGlideFrames(frames.pitch, run, run.startIndex, 1),
             endIndex: run.endIndex - countGlideFrames(frames.pitch, run, run.endIndex - 1, -1),
-            noteIndex: run.noteIndex,
+            targetPitch: findTarget(run.meanPitch, frames.tuning).pitch,
         };
         const isMostlyGlide = getLength(note) < getLength(run) / 2;
         return isMostlyGlide || getLength(note) < MINIMUM_NOTE_FRAMES ? [] : [note];

@@ -1,6 +1,6 @@
 import type { GradedFrames } from '../analysis/gradedFrames';
 import { HOP_SIZE, UNVOICED_HZ, WINDOW_SIZE } from '../dsp/frames';
-import { CENTS_PER_SEMITONE, NOTE_COUNT } from '../music/pitch';
+import { CENTS_PER_SEMITONE } from '../music/pitch';
 import { findHeldNotes, type HeldNote } from './heldNotes';
 
 /**
@@ -12,13 +12,10 @@ const MAXIMUM_DROPOUT_FRAMES = WINDOW_SIZE / HOP_SIZE - 1;
 /** The detector's windows overlap, so a played pitch cannot put one frame this far beyond both of its neighbours. */
 const OUTLIER_CENTS = 15;
 
-function fillHeldNote(shiftCents: Float32Array, note: HeldNote, frames: GradedFrames, targetCents: Float64Array): void {
-    const { cents, noteIndex } = frames;
-    const { startIndex, endIndex } = note;
-    const noteCents = targetCents[note.noteIndex];
+/** The shift equals `-frames.cents`, except in a frame that strayed into the range of an adjacent target. */
+function fillHeldNote(shiftCents: Float32Array, gradedPitch: Float32Array, { startIndex, endIndex, targetPitch }: HeldNote): void {
     for (let index = startIndex; index < endIndex; index++) {
-        // The first two terms cancel, except in a frame that strayed into the range of an adjacent target.
-        shiftCents[index] = noteCents - targetCents[noteIndex[index]] - cents[index];
+        shiftCents[index] = (targetPitch - gradedPitch[index]) * CENTS_PER_SEMITONE;
     }
 }
 
@@ -66,15 +63,13 @@ function fillTransition(shiftCents: Float32Array, freqHz: Float32Array, fromInde
  * because `frames.cents` changes sign halfway through a glide, and following it would turn the glide into a step.
  */
 export function computeShiftCents(frames: GradedFrames): Float32Array {
-    const { freqHz } = frames;
+    const { freqHz, gradedPitch } = frames;
     const shiftCents = new Float32Array(freqHz.length).fill(NaN);
     const notes = findHeldNotes(frames);
     if (notes.length === 0) return shiftCents;
 
-    const targetCents = new Float64Array(NOTE_COUNT);
-    for (const target of frames.tuning.targets) targetCents[target.noteIndex] = target.pitch * CENTS_PER_SEMITONE;
     for (const note of notes) {
-        fillHeldNote(shiftCents, note, frames, targetCents);
+        fillHeldNote(shiftCents, gradedPitch, note);
         replaceOutliers(shiftCents, note);
     }
 

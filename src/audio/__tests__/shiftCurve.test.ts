@@ -58,6 +58,18 @@ describe('computeShiftCents', () => {
         expect(computeShifts(pitches)).toEqual([...repeatValue(-48, 20), ...repeatValue(-52, 20), ...repeatValue(-48, 20)]);
     });
 
+    it('keeps one target for a note that rises slowly from 80 cents flat', () => {
+        const pitches = [...createGlide(68.2, 68.7, 30), ...repeatValue(68.7, 100)];
+
+        expect(computeShifts(pitches)[0]).toBe(80);
+    });
+
+    it('flattens a vibrato whose troughs reach the range of the note below', () => {
+        const pitches = Array.from({ length: 80 }, (_, index) => 68.7 + 0.3 * Math.sin((2 * Math.PI * index) / 16));
+
+        expect(Math.max(...computeRetunedSteps(pitches))).toBeLessThan(1);
+    });
+
     it('gives an attack that starts in the range of the note below to the held note', () => {
         const pitches = [...repeatValue(68.4, 5), ...repeatValue(68.7, 30)];
 
