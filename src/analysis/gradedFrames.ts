@@ -9,9 +9,11 @@ export interface GradedFrames extends MeasuredFrames {
     tuning: Tuning;
     /** As played, vibrato included. */
     pitch: Float32Array;
+    /** `pitch`, averaged within each note when the tuning allows vibrato. */
+    gradedPitch: Float32Array;
     /** The target, in concert pitch. */
     noteIndex: Uint8Array;
-    /** Distance from the target; with `allowVibrato`, of the averaged pitch. */
+    /** Distance of `gradedPitch` from the target. */
     cents: Float32Array;
     /** Index into `GRADES`. */
     gradeIndex: Uint8Array;
@@ -48,7 +50,7 @@ export function gradeFrames({ freqHz, rmsDb }: MeasuredFrames, tuning: Tuning): 
         cents[index] = frameCents;
         gradeIndex[index] = getGradeIndex(frameCents, pureToleranceCents);
     }
-    return { tuning, freqHz, rmsDb, pitch, noteIndex, cents, gradeIndex };
+    return { tuning, freqHz, rmsDb, pitch, gradedPitch, noteIndex, cents, gradeIndex };
 }
 
 /** Returns views of the frames in [`startIndex`, `endIndex`), without copying. */
@@ -58,6 +60,7 @@ export function sliceGradedFrames(frames: GradedFrames, startIndex: number, endI
         freqHz: frames.freqHz.subarray(startIndex, endIndex),
         rmsDb: frames.rmsDb.subarray(startIndex, endIndex),
         pitch: frames.pitch.subarray(startIndex, endIndex),
+        gradedPitch: frames.gradedPitch.subarray(startIndex, endIndex),
         noteIndex: frames.noteIndex.subarray(startIndex, endIndex),
         cents: frames.cents.subarray(startIndex, endIndex),
         gradeIndex: frames.gradeIndex.subarray(startIndex, endIndex),

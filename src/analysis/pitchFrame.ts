@@ -1,4 +1,4 @@
-import { getFrameTimeMs, UNVOICED_HZ } from '../dsp/frames';
+import { FRAME_INTERVAL_MS, getFrameIndex, getFrameTimeMs, UNVOICED_HZ } from '../dsp/frames';
 import { type Grade, GRADES } from '../music/grades';
 import type { GradedFrames } from './gradedFrames';
 
@@ -37,4 +37,17 @@ export function getPitchFrame(frames: GradedFrames, index: number): PitchFrame {
               cents: frames.cents[index],
               grade: GRADES[frames.gradeIndex[index]],
           };
+}
+
+/** Returns the voiced frame nearest to `timeMs`, or null if there is none within `toleranceMs`. */
+export function findVoicedFrame(frames: GradedFrames, timeMs: number, toleranceMs: number): VoicedFrame | null {
+    const centerIndex = getFrameIndex(timeMs);
+    for (let distance = 0; distance * FRAME_INTERVAL_MS <= toleranceMs; distance++) {
+        for (const index of [centerIndex - distance, centerIndex + distance]) {
+            if (index < 0 || index >= frames.freqHz.length) continue;
+            const frame = getPitchFrame(frames, index);
+            if (frame.grade !== 'NONE') return frame;
+        }
+    }
+    return null;
 }

@@ -1,5 +1,5 @@
-import { INSTRUMENTS } from './instruments';
-import { getPitchClass, SEMITONES_PER_OCTAVE } from './pitch';
+import { type InstrumentId, INSTRUMENTS } from './instruments';
+import { getPitchClass, PITCH_CLASSES, SEMITONES_PER_OCTAVE } from './pitch';
 import { SCALES } from './scales';
 import type { TuningSettings } from './tuning';
 
@@ -50,4 +50,11 @@ export function formatNoteName(noteIndex: number, settings: SpellingSettings): s
 /** Returns the written name of the tonic. */
 export function formatKeyName(settings: SpellingSettings): string {
     return formatPitchClass(settings.tonic, settings);
+}
+
+/** Returns the twelve concert pitch classes in the order that the instrument's player reads them. */
+export function listPitchClassesFromWrittenC(instrument: InstrumentId): number[] {
+    return PITCH_CLASSES.map((writtenPitchClass) =>
+        getPitchClass(writtenPitchClass - INSTRUMENTS[instrument].transpositionSemitones)
+    );
 }
