@@ -1,0 +1,89 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { computeLanes, type Lane } from '../../analysis/graph/lanes';
+import type { PitchRange } from '../../analysis/graph/pitchRange';
+import { createStylesHook } from '../../hooks/app/useAppTheme';
+import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
+import { getHeightFraction } from '../../hooks/graph/usePitchViewport';
+import { CENTS_PER_SEMITONE } from '../../music/pitch';
+import type { Tuning } from '../../music/tuning';
+import { ChartText } from '../common/AppText';
+import { GUTTER_WIDTH, LABEL_HEIGHT, LABEL_INSET } from './graphMetrics';
+
+const BAND_OPACITY = 0.13;
+const ACTIVE_BAND_OPACITY = 0.3;
+
+interface NoteLaneProps extends Lane {
+    toleranceCents: number;
+    activeNoteIndex?: SharedValue<number>;
+}
+
+/** The band is as high as the pure tolerance. */
+const NoteLane = memo(function NoteLane({ noteIndex, pitch, label, toleranceCents, activeNoteIndex }: NoteLaneProps): ReactElement {
+    const styles = useStyles();
+    const { pitchViewport, plotHeight } = useGraphLayout();
+    const position = useAnimatedStyle(() => ({
+        transform: [{ translateY: getHeightFraction(pitchViewport, pitch) * plotHeight }],
+    }));
+    const band = useAnimatedStyle(() => {
+        const pxPerCent = plotHeight / (pitchViewport.highPitch.get() - pitchViewport.lowPitch.get()) / CENTS_PER_SEMITONE;
+        return {
+            opacity: activeNoteIndex?.get() === noteIndex ? ACTIVE_BAND_OPACITY : BAND_OPACITY,
+            transform: [{ scaleY: Math.max(1, 2 * toleranceCents * pxPerCent) / LABEL_HEIGHT }],
+        };
+    });
+    const emphasis = useAnimatedStyle(() => ({ opacity: activeNoteIndex?.get() === noteIndex ? 1 : 0 }));
+
+    return (
+        <Animated.View testID={`lane-${noteIndex}`} style={[styles.lane, position]}>
+            <Animated.View style={[styles.band, band]} />
+            {label !== null && <ChartText>{label}</ChartText>}
+            {label !== null && activeNoteIndex && (
+                <Animated.View aria-hidden style={[styles.activeLabel, emphasis]}>
+                    <ChartText variant="axisBold" color="text">
+                        {label}
+                    </ChartText>
+                </Animated.View>
+            )}
+        </Animated.View>
+    );
+});
+
+interface NoteLanesProps {
+    tuning: Tuning;
+    range: PitchRange;
+    activeNoteIndex?: SharedValue<number>;
+}
+
+export function NoteLanes({ tuning, range, activeNoteIndex }: NoteLanesProps): ReactElement {
+    const styles = useStyles();
+    const { plotHeight } = useGraphLayout();
+    return (
+        <View style={[styles.lanes, { height: plotHeight }]}>
+            {computeLanes(tuning, range, plotHeight).map((lane) => (
+                <NoteLane
+                    key={lane.noteIndex}
+                    {...lane}
+                    toleranceCents={tuning.settings.pureToleranceCents}
+                    activeNoteIndex={activeNoteIndex}
+                />
+            ))}
+        </View>
+    );
+}
+
+const useStyles = createStylesHook((palette) => ({
+    lanes: { overflow: 'hidden' },
+    lane: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        top: -LABEL_HEIGHT / 2,
+        height: LABEL_HEIGHT,
+        justifyContent: 'center',
+        paddingLeft: LABEL_INSET,
+    },
+    band: { position: 'absolute', left: GUTTER_WIDTH, right: 0, height: LABEL_HEIGHT, backgroundColor: palette.pureFill },
+    activeLabel: { position: 'absolute', left: LABEL_INSET, backgroundColor: palette.surface },
+}));

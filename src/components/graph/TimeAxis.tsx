@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { createStylesHook } from '../../hooks/app/useAppTheme';
+import { getViewFraction } from '../../hooks/graph/timeViewport';
+import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
+import { listStepIndexes, useVisibleSteps } from '../../hooks/graph/useVisibleSteps';
+import { ChartText } from '../common/AppText';
+import { formatClock } from '../formatting/time';
+import { AXIS_HEIGHT, GUTTER_WIDTH } from './graphMetrics';
+
+/** The axis counts back from the present, or forward from a time in milliseconds. */
+export type TimeOrigin = 'NOW' | number;
+
+const TICK_STEPS_MS = [1000, 2000, 5000, 10_000, 15_000, 30_000, 60_000, 120_000, 180_000];
+const LONGEST_TICK_STEP_MS = 300_000;
+const TICK_WIDTH = 60;
+
+/** A label fades out before its end, this far from its centre, is cut by the card's edge. */
+const LABEL_HALF_WIDTH = 16;
+
+function computeTickStepMs(msPerPx: number): number {
+    'worklet';
+    return TICK_STEPS_MS.find((stepMs) => stepMs >= TICK_WIDTH * msPerPx) ?? LONGEST_TICK_STEP_MS;
+}
+
+function formatTick(offsetMs: number, origin: TimeOrigin): string {
+    if (origin !== 'NOW') return formatClock(offsetMs);
+    return offsetMs === 0 ? 'now' : `−${-offsetMs / 1000}s`;
+}
+
+interface TimeTickProps {
+    label: string;
+    offsetMs: number;
+    originMs: SharedValue<number>;
+    rightInset: number;
+}
+
+const TimeTick = memo(function TimeTick({ label, offsetMs, originMs, rightInset }: TimeTickProps): ReactElement {
+    const styles = useStyles();
+    const { timeViewport, plotWidth } = useGraphLayout();
+    const position = useAnimatedStyle(() => {
+        const x = getViewFraction(timeViewport, originMs.get() + offsetMs) * plotWidth;
+        const lastX = plotWidth + rightInset - LABEL_HALF_WIDTH;
+        const opacity = interpolate(x, [-LABEL_HALF_WIDTH, -1, lastX - 4, lastX], [0, 1, 1, 0], 'clamp');
+        return { opacity, transform: [{ translateX: x }] };
+    });
+    return (
+        <Animated.View style={[styles.tick, position]}>
+            <ChartText>{label}</ChartText>
+        </Animated.View>
+    );
+});
+
+export const TimeAxis = memo(function TimeAxis({ origin, rightInset }: { origin: TimeOrigin; rightInset: number }): ReactElement {
+    const styles = useStyles();
+    const { timeViewport, plotWidth } = useGraphLayout();
+    const fixedOriginMs = useDerivedValue(() => (origin === 'NOW' ? 0 : origin));
+    const originMs = origin === 'NOW' ? timeViewport.maximumMs : fixedOriginMs;
+    const steps = useVisibleSteps(timeViewport, plotWidth, computeTickStepMs, originMs);
+    const offsetsMs = steps === null ? [] : listStepIndexes(steps).map((index) => index * steps.stepMs);
+
+    return (
+        <View style={styles.axis}>
+            {offsetsMs
+                .filter((offsetMs) => (origin === 'NOW' ? offsetMs <= 0 : offsetMs >= 0))
+                .map((offsetMs) => (
+                    <TimeTick
+                        key={offsetMs}
+                        label={formatTick(offsetMs, origin)}
+                        offsetMs={offsetMs}
+                        originMs={originMs}
+                        rightInset={rightInset}
+                    />
+                ))}
+        </View>
+    );
+});
+
+const useStyles = createStylesHook((palette) => ({
+    axis: { height: AXIS_HEIGHT, justifyContent: 'center', borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.outline },
+    tick: { position: 'absolute', left: GUTTER_WIDTH - TICK_WIDTH / 2, width: TICK_WIDTH, alignItems: 'center' },
+}));

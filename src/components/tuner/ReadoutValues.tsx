@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TunerReading } from '../../analysis/tunerReading';
+import { GRADE_LABELS } from '../../music/grades';
+import { convertPitchToHz } from '../../music/pitch';
+import { GRADE_TEXT_TOKENS } from '../../styles/colors';
+import { SPACING } from '../../styles/layout';
+import { ChartText } from '../common/AppText';
+import { GRADE_ICONS } from '../common/gradeIcons';
+import { Pill } from '../common/Pill';
+import { formatCents } from '../formatting/cents';
+
+export function ReadoutValues({ reading }: { reading: TunerReading | null }): ReactElement {
+    const gradeColor = reading ? GRADE_TEXT_TOKENS[reading.grade] : 'textMuted';
+    return (
+        <View style={styles.container}>
+            <View style={styles.row}>
+                <ChartText testID="readout-cents" variant="numberLarge" color={gradeColor}>
+                    {reading ? formatCents(reading.cents, 1) : '–'}
+                </ChartText>
+                <View style={styles.grade}>
+                    {reading && <Pill label={GRADE_LABELS[reading.grade]} icon={GRADE_ICONS[reading.grade]} color={gradeColor} />}
+                </View>
+                <ChartText variant="numberLarge" color={reading ? 'text' : 'textMuted'}>
+                    {reading ? convertPitchToHz(reading.pitch).toFixed(1) : '–'}
+                </ChartText>
+            </View>
+            <View style={styles.row}>
+                <ChartText variant="caption">cents</ChartText>
+                <ChartText variant="caption">
+                    {reading ? `Hz · target ${convertPitchToHz(reading.target.pitch).toFixed(1)}` : 'Hz'}
+                </ChartText>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { alignSelf: 'stretch', paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+    row: { flexDirection: 'row', justifyContent: 'space-between' },
+    grade: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});
