@@ -1,0 +1,76 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { useAppTheme } from '../../hooks/app/useAppTheme';
+import {
+    getTimeAtFraction,
+    getViewFraction,
+    MINIMUM_SPAN_MS,
+    setViewport,
+    type TimeViewport,
+} from '../../hooks/graph/timeViewport';
+import { useSampledValue } from '../../hooks/graph/useSampledValue';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/layout';
+import { ChartText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { formatClock } from '../formatting/time';
+
+const ZOOM_LEVEL_RESOLUTION = 1 / 64;
+
+/** The zoom level is the number of times that the whole take has been halved. */
+export function ZoomSlider({ viewport, positionMs }: { viewport: TimeViewport; positionMs: SharedValue<number> }): ReactElement {
+    const { palette } = useAppTheme();
+    const maximumLevel = Math.log2(viewport.maximumSpanMs / MINIMUM_SPAN_MS);
+    const exactLevel = useDerivedValue(() => Math.log2(viewport.maximumSpanMs / viewport.spanMs.get()));
+    const level = useSampledValue(exactLevel, ZOOM_LEVEL_RESOLUTION, 0);
+    const spanMs = viewport.maximumSpanMs / 2 ** level;
+    const spanText = spanMs < 60_000 ? `${Math.round(spanMs / 1000)} s` : formatClock(spanMs);
+
+    /** Zooms about the playhead while it is in view, and otherwise about the centre. */
+    function setLevel(newLevel: number): void {
+        const playheadFraction = getViewFraction(viewport, positionMs.get());
+        const anchorFraction = playheadFraction >= 0 && playheadFraction <= 1 ? playheadFraction : 0.5;
+        setViewport(viewport, viewport.maximumSpanMs / 2 ** newLevel, getTimeAtFraction(viewport, anchorFraction), anchorFraction);
+    }
+
+    return (
+        <View style={styles.row}>
+            <IconButton
+                icon="magnify-minus-outline"
+                label="Zoom out"
+                color="textMuted"
+                disabled={level <= 0}
+                onPress={() => setLevel(level - 1)}
+            />
+            <Slider
+                testID="zoom-slider"
+                accessibilityLabel={`Zoom, ${spanText} in view`}
+                disabled={maximumLevel === 0}
+                value={maximumLevel === 0 ? 1 : level / maximumLevel}
+                onValueChange={(fraction) => setLevel(fraction * maximumLevel)}
+                tapToSeek
+                minimumTrackTintColor={palette.primary}
+                maximumTrackTintColor={palette.outline}
+                thumbTintColor={palette.primary}
+                style={styles.slider}
+            />
+            <IconButton
+                icon="magnify-plus-outline"
+                label="Zoom in"
+                color="textMuted"
+                disabled={level > maximumLevel - ZOOM_LEVEL_RESOLUTION}
+                onPress={() => setLevel(level + 1)}
+            />
+            <ChartText testID="zoom-span" variant="number" style={styles.span}>
+                {spanText}
+            </ChartText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.sm, marginTop: -SPACING.xs },
+    slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+    span: { minWidth: 40, textAlign: 'right' },
+});

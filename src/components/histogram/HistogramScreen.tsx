@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { sumGradeTotals } from '../../analysis/gradeTotals';
+import { computeNoteBins } from '../../analysis/histogram';
+import type { NoteFilter } from '../../analysis/noteFilter';
+import { createAnalysisHref } from '../../hooks/app/navigation';
+import { INSTRUMENTS } from '../../music/instruments';
+import { SPACING } from '../../styles/layout';
+import type { LoadedTakeProps } from '../analysis/TakeLoader';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { MessageView } from '../common/MessageView';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { ScrollColumn } from '../common/ScrollColumn';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { NO_PITCH_MESSAGE } from '../formatting/gradeTotals';
+import { describeTuning } from '../formatting/tuningLabels';
+import { GradeSummary } from './GradeSummary';
+import { type Grouping, HistogramTable } from './HistogramTable';
+import { WeakNotes } from './WeakNotes';
+
+const GROUPING_OPTIONS: { value: Grouping; label: string }[] = [
+    { value: 'PITCH_CLASS', label: 'By note' },
+    { value: 'OCTAVE', label: 'By octave' },
+];
+
+export function HistogramScreen({ take, frames }: LoadedTakeProps): ReactElement {
+    const { settings } = frames.tuning;
+    const [grouping, setGrouping] = useState<Grouping>('PITCH_CLASS');
+    const noteBins = useMemo(() => computeNoteBins(frames), [frames]);
+    const highlightNote = (filter: NoteFilter): void => router.dismissTo(createAnalysisHref(take.id, filter));
+
+    return (
+        <Screen header={<ScreenHeader title="Histogram" subtitle={take.name} hasBackButton />}>
+            {noteBins.length === 0 ? (
+                <MessageView
+                    icon="music-note-off"
+                    title={NO_PITCH_MESSAGE}
+                    message="Next time, play closer to the phone or raise the microphone sensitivity in Settings."
+                />
+            ) : (
+                <ScrollColumn>
+                    <Card style={styles.summary}>
+                        <GradeSummary totals={sumGradeTotals(noteBins)} />
+                        <AppText variant="caption" color="textMuted">
+                            {settings.instrument !== 'CONCERT' && `${INSTRUMENTS[settings.instrument].label} · `}
+                            {describeTuning(settings)}
+                        </AppText>
+                    </Card>
+                    <SegmentedControl label="Grouping" options={GROUPING_OPTIONS} value={grouping} onChange={setGrouping} />
+                    <Card>
+                        <HistogramTable noteBins={noteBins} grouping={grouping} settings={settings} onSelect={highlightNote} />
+                    </Card>
+                    <WeakNotes noteBins={noteBins} settings={settings} onSelect={highlightNote} />
+                </ScrollColumn>
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md } });

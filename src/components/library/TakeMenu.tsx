@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Menu } from 'react-native-paper';
+import type { Take } from '../../storage/take';
+import { RADIUS } from '../../styles/layout';
+import { IconButton } from '../common/IconButton';
+
+export interface TakeActionProps {
+    take: Take;
+    onRename: (take: Take) => void;
+    onDelete: (take: Take) => void;
+}
+
+export function TakeMenu({ take, onRename, onDelete }: TakeActionProps): ReactElement {
+    const [isOpen, setIsOpen] = useState(false);
+
+    function runAction(action: (take: Take) => void): void {
+        setIsOpen(false);
+        action(take);
+    }
+
+    return (
+        <Menu
+            visible={isOpen}
+            onDismiss={() => setIsOpen(false)}
+            contentStyle={styles.menu}
+            anchor={
+                <IconButton
+                    icon="dots-vertical"
+                    label={`Actions for ${take.name}`}
+                    color="textMuted"
+                    aria-expanded={isOpen}
+                    onPress={() => setIsOpen(true)}
+                />
+            }
+        >
+            <Menu.Item
+                leadingIcon="pencil-outline"
+                title="Rename"
+                accessibilityLabel="Rename"
+                onPress={() => runAction(onRename)}
+            />
+            <Menu.Item
+                leadingIcon="trash-can-outline"
+                title="Delete"
+                accessibilityLabel="Delete"
+                onPress={() => runAction(onDelete)}
+            />
+        </Menu>
+    );
+}
+
+const styles = StyleSheet.create({ menu: { borderRadius: RADIUS.md } });

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { NoteBin } from '../../analysis/histogram';
+import { createStylesHook } from '../../hooks/app/useAppTheme';
+import { useSettings } from '../../hooks/app/useSettings';
+import { useWindowClass } from '../../hooks/app/useWindowClass';
+import { gradeCents } from '../../music/grades';
+import { INSTRUMENTS } from '../../music/instruments';
+import { formatNoteName } from '../../music/noteNames';
+import { applyOpacity } from '../../styles/colors';
+import { RADIUS, SPACING } from '../../styles/layout';
+import { ChartText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { describeDeviation, formatCents } from '../formatting/cents';
+
+/** Every semitone from the lowest of the ascending `bins` to the highest, with written C always in the first column. */
+export function TendencyGrid({ bins, onSelect }: { bins: NoteBin[]; onSelect: (noteIndex: number) => void }): ReactElement {
+    const styles = useStyles();
+    const settings = useSettings();
+    const columnCount = useWindowClass().isNarrow ? 4 : 6;
+    const lowestNoteIndex = bins[0].noteIndex;
+    const firstNoteIndex =
+        lowestNoteIndex - ((lowestNoteIndex + INSTRUMENTS[settings.instrument].transpositionSemitones) % columnCount);
+    const rowCount = Math.ceil((bins[bins.length - 1].noteIndex + 1 - firstNoteIndex) / columnCount);
+
+    function renderCell(noteIndex: number): ReactElement {
+        const name = formatNoteName(noteIndex, settings);
+        const bin = bins.find((candidate) => candidate.noteIndex === noteIndex);
+        if (bin === undefined) {
+            return (
+                <View key={noteIndex} aria-hidden style={[styles.cell, styles.unplayed]}>
+                    <ChartText variant="small">{name}</ChartText>
+                </View>
+            );
+        }
+        const grade = gradeCents(bin.meanCents, settings.pureToleranceCents);
+        const textColor = grade === 'PURE' ? 'pure' : 'surface';
+        return (
+            <Touchable
+                key={noteIndex}
+                aria-label={`${name}, ${describeDeviation(bin.meanCents)} on average`}
+                onPress={() => onSelect(noteIndex)}
+                style={[styles.cell, styles[grade]]}
+            >
+                <ChartText variant="small" color={textColor}>
+                    {name}
+                </ChartText>
+                <ChartText variant="numberBold" color={textColor}>
+                    {formatCents(bin.meanCents)}
+                </ChartText>
+            </Touchable>
+        );
+    }
+
+    return (
+        <View style={styles.grid}>
+            {Array.from({ length: rowCount }, (_row, rowIndex) => (
+                <View key={rowIndex} style={styles.row}>
+                    {Array.from({ length: columnCount }, (_cell, columnIndex) =>
+                        renderCell(firstNoteIndex + rowIndex * columnCount + columnIndex)
+                    )}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const useStyles = createStylesHook((palette) => ({
+    grid: { gap: SPACING.xs, padding: SPACING.md },
+    row: { flexDirection: 'row', gap: SPACING.xs },
+    cell: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: RADIUS.md },
+    unplayed: { borderStyle: 'dashed', borderColor: palette.outline },
+    FLAT: { borderColor: palette.flat, backgroundColor: palette.flat },
+    PURE: { borderColor: applyOpacity(palette.pureFill, 0.2), backgroundColor: applyOpacity(palette.pureFill, 0.11) },
+    SHARP: { borderColor: palette.sharp, backgroundColor: palette.sharp },
+}));
