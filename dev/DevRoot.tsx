@@ -6,33 +6,32 @@ import type { DevSession } from './devSession';
 import { ControlPanel } from './panel/ControlPanel';
 import { PANEL_COLORS } from './panel/panelColors';
 
-export function DevRoot({ sessionPromise }: { sessionPromise: Promise<DevSession> }): ReactElement {
-    const [session, setSession] = useState<DevSession | null>(null);
-    const [error, setError] = useState<Error | null>(null);
+export function DevRoot({ startResultPromise }: { startResultPromise: Promise<DevSession | Error> }): ReactElement {
+    const [startResult, setStartResult] = useState<DevSession | Error | null>(null);
 
     useEffect(() => {
-        sessionPromise.then(setSession, setError);
-    }, [sessionPromise]);
+        void startResultPromise.then(setStartResult);
+    }, [startResultPromise]);
 
-    if (!session) {
+    if (startResult === null) {
+        return <ActivityIndicator aria-label="Starting the dev entry" color={PANEL_COLORS.textMuted} style={styles.startup} />;
+    }
+    if (startResult instanceof Error) {
         return (
             <View style={styles.startup}>
-                {error ? (
-                    <Text role="alert" style={styles.errorMessage}>
-                        The dev entry cannot start: {error.message}
-                    </Text>
-                ) : (
-                    <ActivityIndicator aria-label="Starting the dev entry" color={PANEL_COLORS.textMuted} />
-                )}
+                <Text role="alert" style={styles.errorMessage}>
+                    The dev entry cannot start: {startResult.message}
+                </Text>
             </View>
         );
     }
+    const { runtime, hardware, isPanelVisible, addSamples } = startResult;
     return (
         <SafeAreaProvider>
             <View style={styles.app}>
-                <App runtime={session.runtime} />
+                <App runtime={runtime} />
             </View>
-            {session.isPanelVisible && <ControlPanel hardware={session.hardware} onAddSamples={session.addSamples} />}
+            {isPanelVisible && <ControlPanel hardware={hardware} onAddSamples={addSamples} />}
         </SafeAreaProvider>
     );
 }

@@ -3,6 +3,6 @@ import { registerRootComponent } from 'expo';
 import { DevRoot } from './DevRoot';
 import { startDevSession } from './devSession';
 
-const sessionPromise = startDevSession();
+const startResultPromise = startDevSession().catch((error: Error) => error);
 
-registerRootComponent(() => <DevRoot sessionPromise={sessionPromise} />);
+registerRootComponent(() => <DevRoot startResultPromise={startResultPromise} />);

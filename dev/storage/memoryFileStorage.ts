@@ -2,7 +2,7 @@ import { createEmitter, type Unsubscribe } from '../../src/services/emitter';
 import type { FileDirectory, FileHandle, FileStorage } from '../../src/services/fileStorage';
 import { type ChunkedFile, readChunkedFile, writeChunkedFile } from './chunkedFile';
 
-export const DEFAULT_FREE_BYTES = 32_000_000_000;
+const DEFAULT_FREE_BYTES = 32_000_000_000;
 
 /** The file at `uri` was created, deleted or written. The byte range is empty unless it has new content. */
 export interface FileChange {
