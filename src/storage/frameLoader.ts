@@ -1,5 +1,5 @@
 import { createPitchDetector } from '../dsp/detector/pitchDetector';
-import { countFrames, HOP_SIZE, type MeasuredFrames } from '../dsp/frames';
+import { convertMsToSamples, countFrames, HOP_SIZE, type MeasuredFrames } from '../dsp/frames';
 import type { FileDirectory } from '../services/fileStorage';
 import { yieldToEventLoop } from '../services/scheduling';
 import { ignoreWriteFailure, readFileBytes, runAndClose } from './fileAccess';
@@ -59,7 +59,10 @@ async function loadFrames(documents: FileDirectory, take: Take): Promise<Measure
     }
 
     const frameCount = countFrames(sampleCount);
-    if (storedFrames !== null && storedFrames.freqHz.length >= frameCount) return sliceFrames(storedFrames, 0, frameCount);
+    if (storedFrames !== null && storedFrames.freqHz.length >= frameCount) {
+        // Frames beyond the audio count until recovery has shortened the take, because a damaged header can understate the audio.
+        return sliceFrames(storedFrames, 0, Math.max(frameCount, countFrames(convertMsToSamples(take.durationMs))));
+    }
 
     const frames = { freqHz: new Float32Array(frameCount), rmsDb: new Float32Array(frameCount) };
     const storedFrameCount = storedFrames === null ? 0 : copyFrames(storedFrames, frames, 0);

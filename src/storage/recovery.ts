@@ -1,3 +1,4 @@
+import { getVoicedMs } from '../analysis/gradeTotals';
 import { countFrames } from '../dsp/frames';
 import type { FileDirectory } from '../services/fileStorage';
 import { yieldToEventLoop } from '../services/scheduling';
@@ -10,7 +11,7 @@ import { computeTakeDurationMs, createUnfinishedTake, type Take } from './take';
 import type { TakeContext } from './takeContext';
 import { deleteTake } from './takeEdits';
 import { countTakeSamples, listTakeIds } from './takeFiles';
-import { AUDIO_EXTENSION, getAudioPath, getFramesPath, getSummaryPath, TOMBSTONE_EXTENSION } from './takePaths';
+import { AUDIO_EXTENSION, getAudioPath, getFramesPath, TOMBSTONE_EXTENSION } from './takePaths';
 import { readTakeRecordIds } from './takeRecords';
 import { repairWavHeader } from './wavFile';
 
@@ -49,12 +50,13 @@ async function markCorrupt(context: TakeContext, take: Take): Promise<void> {
     if (take.status !== 'CORRUPT') await updateTake(context, take.id, (latestTake) => ({ ...latestTake, status: 'CORRUPT' }));
 }
 
-function isTakeIntact(documents: FileDirectory, take: Take, sampleCount: number): boolean {
+/** Also rebuilds a missing, invalid or stale summary. */
+async function verifyTake({ fileStorage: { documents }, grader }: TakeContext, take: Take, sampleCount: number): Promise<boolean> {
     return (
         take.status === 'SAVED' &&
         take.durationMs === computeTakeDurationMs(sampleCount) &&
         (documents.getFileSize(getFramesPath(take.id)) ?? 0) >= getFrameFileSize(countFrames(sampleCount)) &&
-        documents.getFileSize(getSummaryPath(take.id)) !== null
+        getVoicedMs(take.gradeTotals) === getVoicedMs((await grader.loadGrades(take)).gradeTotals)
     );
 }
 
@@ -75,14 +77,17 @@ async function rebuildTake(context: TakeContext, take: Take, sampleCount: number
     }));
 }
 
-async function recoverTake(context: TakeContext, take: Take): Promise<void> {
+async function recoverTake(context: TakeContext, takeId: string): Promise<void> {
+    const take = context.index.findTake(takeId);
+    if (take === undefined) return;
+
     const { documents } = context.fileStorage;
     ignoreWriteFailure(() => repairWavHeader(documents, getAudioPath(take.id)));
     const sampleCount = countTakeSamples(documents, take.id);
     if (sampleCount === 0) {
         const canOpenWithoutAudio = take.status === 'SAVED' && readStoredFrames(documents, take.id) !== null;
         if (!canOpenWithoutAudio) await markCorrupt(context, take);
-    } else if (!isTakeIntact(documents, take, sampleCount)) {
+    } else if (!(await verifyTake(context, take, sampleCount))) {
         await rebuildTake(context, take, sampleCount);
     }
 }
@@ -94,10 +99,10 @@ export async function recoverTakes(context: TakeContext): Promise<void> {
 
     const takes = context.index.listTakes();
     for (const take of takes.filter(({ status }) => status === 'RECORDING')) {
-        await recoverTake(context, take).catch(() => markCorrupt(context, take));
+        await recoverTake(context, take.id).catch(() => markCorrupt(context, take));
     }
     for (const [takeIndex, take] of takes.filter(({ status }) => status !== 'RECORDING').entries()) {
-        await recoverTake(context, take).catch(() => undefined);
+        await recoverTake(context, take.id).catch(() => undefined);
         if ((takeIndex + 1) % INTACT_TAKES_PER_STEP === 0) await yieldToEventLoop();
     }
 }

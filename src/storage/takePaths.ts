@@ -22,5 +22,5 @@ export function getFramesPath(takeId: string): string {
 }
 
 export function getSummaryPath(takeId: string): string {
-    return `summaries/v1/${takeId}.json`;
+    return `summaries/v1/${takeId}.bin`;
 }

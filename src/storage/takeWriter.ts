@@ -40,7 +40,7 @@ function openTakeWriter(context: TakeContext, take: Take): TakeWriter {
     async function finish(): Promise<Take> {
         closeFiles();
         const ungradedTake: Take = { ...take, durationMs: computeTakeDurationMs(sampleCount), status: 'SAVED' };
-        // If the frames cannot be read back, the take has no summary, which makes recovery grade it.
+        // If the frames cannot be read back, recovery grades the take at the next launch.
         const grades = await grader.loadGrades(ungradedTake).catch(() => null);
         const savedTake = { ...ungradedTake, ...grades };
         await index.enqueueTask(() => index.saveDerivedTake(savedTake));
