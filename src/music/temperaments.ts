@@ -45,13 +45,13 @@ export const TEMPERAMENTS: Record<TemperamentId, Temperament> = {
     EQUAL: {
         label: 'Equal',
         shortLabel: 'Equal',
-        description: 'The same in every key. For playing with a piano.',
+        description: 'For playing with a piano, in any key',
         offsetsCents: PITCH_CLASSES.map(() => 0),
     },
     JUST: {
         label: 'Just',
         shortLabel: 'Just',
-        description: 'Beatless thirds and fifths. For chords in an ensemble.',
+        description: 'For beatless chords in an ensemble',
         offsetsCents: computeOffsetsFromRatios([
             1,
             16 / 15,
@@ -70,21 +70,21 @@ export const TEMPERAMENTS: Record<TemperamentId, Temperament> = {
     PYTHAGOREAN: {
         label: 'Pythagorean',
         shortLabel: 'Pythagorean',
-        description: 'Pure fifths, high leading notes. For melody and strings.',
+        description: 'For melody and strings: pure fifths',
         // On C, the chain runs from D♭ to F♯.
         offsetsCents: computeOffsetsFromFifths(1, repeatFifth(PURE, 11)),
     },
     MEANTONE_QC: {
         label: '¼-comma meantone',
         shortLabel: 'Meantone',
-        description: 'Pure major thirds. For Renaissance and early Baroque.',
+        description: 'For Renaissance music: pure thirds',
         // On C, the chain runs from E♭ to G♯.
         offsetsCents: computeOffsetsFromFifths(3, repeatFifth(MEANTONE, 11)),
     },
     WERCKMEISTER3: {
         label: 'Werckmeister III',
         shortLabel: 'Werckmeister III',
-        description: 'Every key has its own colour. For Baroque organ and Bach.',
+        description: 'For Bach and the Baroque organ',
         // On C, the narrow fifths are C-G-D-A and B-F♯.
         offsetsCents: computeOffsetsFromFifths(0, [
             ...repeatFifth(WERCKMEISTER, 3),
@@ -97,7 +97,7 @@ export const TEMPERAMENTS: Record<TemperamentId, Temperament> = {
     KIRNBERGER3: {
         label: 'Kirnberger III',
         shortLabel: 'Kirnberger III',
-        description: 'A pure third in the home key. For harpsichord and fortepiano.',
+        description: 'For harpsichord and fortepiano',
         // On C, the narrow fifths are C-G-D-A-E, and F♯-C♯ takes the schisma.
         offsetsCents: computeOffsetsFromFifths(0, [...repeatFifth(MEANTONE, 4), PURE, PURE, SCHISMATIC, ...repeatFifth(PURE, 4)]),
     },

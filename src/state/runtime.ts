@@ -9,7 +9,6 @@ import { createSettingsRepository } from '../storage/settingsRepository';
 import { createTakeRepository, type TakeRepository } from '../storage/takeRepository';
 import { selectSettings } from './settings/settingsSlice';
 import { type AppStore, createStore } from './store';
-import { storeTake } from './takes/takesSlice';
 
 /** The objects that live as long as the app. */
 export interface Runtime {
@@ -29,9 +28,6 @@ export function createRuntime(services: Services, pitchShifter: PitchShifter = c
     const recorder = createTakeRecorder({ capture, takeRepository, fileStorage });
 
     store.subscribe(() => capture.setDetectorOptions(getDetectorOptions(selectSettings(store.getState()))));
-    recorder.onFinish(({ take }) => {
-        if (take !== null) store.dispatch(storeTake(take));
-    });
 
     return { services, store, takeRepository, capture, recorder, retuner: createRetuner({ pitchShifter, fileStorage }) };
 }

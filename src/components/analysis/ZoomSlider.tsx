@@ -25,7 +25,7 @@ export function ZoomSlider({ viewport, positionMs }: { viewport: TimeViewport; p
     const exactLevel = useDerivedValue(() => Math.log2(viewport.maximumSpanMs / viewport.spanMs.get()));
     const level = useSampledValue(exactLevel, ZOOM_LEVEL_RESOLUTION, 0);
     const spanMs = viewport.maximumSpanMs / 2 ** level;
-    const spanText = spanMs < 60_000 ? `${Math.round(spanMs / 1000)} s` : formatClock(spanMs);
+    const spanText = spanMs < 60_000 ? `${Math.floor(Math.round(spanMs) / 1000)} s` : formatClock(spanMs);
 
     /** Zooms about the playhead while it is in view, and otherwise about the centre. */
     function setLevel(newLevel: number): void {

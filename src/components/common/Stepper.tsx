@@ -50,6 +50,6 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginHorizontal: -6 },
-    value: { minWidth: 84, flexGrow: 1, textAlign: 'center' },
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginHorizontal: -6 },
+    value: { minWidth: 84, textAlign: 'center' },
 });

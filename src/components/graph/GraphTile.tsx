@@ -7,9 +7,7 @@ import type { FrameSource } from '../../analysis/frameSource';
 import { buildHighlightPath } from '../../analysis/graph/highlightPath';
 import { getRedrawIndex } from '../../analysis/graph/redrawInterval';
 import { type PitchScale, TILE_WIDTH } from '../../analysis/graph/tileGrid';
-import { PATH_UNITS_PER_PX } from '../../analysis/graph/timeSlice';
 import { buildTracePaths } from '../../analysis/graph/tracePaths';
-import { buildVolumePath } from '../../analysis/graph/volumePath';
 import type { NoteSegment } from '../../analysis/noteSegments';
 import { VIBRATO_WINDOW_FRAMES } from '../../analysis/vibrato';
 import { getFrameIndex } from '../../dsp/frames';
@@ -19,6 +17,7 @@ import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
 import { getHeightFraction } from '../../hooks/graph/usePitchViewport';
 import { type Subscribe, subscribeToNothing } from '../../hooks/live/useChunkSubscription';
 import { PitchTrace } from './PitchTrace';
+import { VolumeArea } from './VolumeArea';
 
 export interface TileContent {
     source: FrameSource;
@@ -91,15 +90,7 @@ export const GraphTile = memo(function GraphTile(props: GraphTileProps): ReactEl
                     )}
                 </Animated.View>
             </View>
-            {volumeHeight > 0 && (
-                <Svg
-                    width={TILE_WIDTH}
-                    height={volumeHeight}
-                    viewBox={`0 0 ${TILE_WIDTH * PATH_UNITS_PER_PX} ${volumeHeight * PATH_UNITS_PER_PX}`}
-                >
-                    <Path d={buildVolumePath(source, slice, volumeHeight)} fill={palette.textMuted} fillOpacity={0.4} />
-                </Svg>
-            )}
+            {volumeHeight > 0 && <VolumeArea reader={source} slice={slice} height={volumeHeight} />}
         </Animated.View>
     );
 });

@@ -46,7 +46,7 @@ const TimeTick = memo(function TimeTick({ label, offsetMs, originMs, rightInset 
         return { opacity, transform: [{ translateX: x }] };
     });
     return (
-        <Animated.View style={[styles.tick, position]}>
+        <Animated.View testID="time-tick" style={[styles.tick, position]}>
             <ChartText>{label}</ChartText>
         </Animated.View>
     );

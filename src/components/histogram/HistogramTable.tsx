@@ -23,6 +23,9 @@ export interface NoteListProps {
     onSelect: (filter: NoteFilter) => void;
 }
 
+/** With less time, which would read "0.0 s", a slur only passed through the note. */
+const MINIMUM_PLAYED_MS = 50;
+
 function listRows(
     noteBins: NoteBin[],
     grouping: Grouping,
@@ -37,8 +40,9 @@ function listRows(
 }
 
 export function HistogramTable({ noteBins, grouping, settings, onSelect }: NoteListProps & { grouping: Grouping }): ReactElement {
-    const rows = listRows(noteBins, grouping, settings);
-    const longestMs = Math.max(...rows.map(({ totals }) => getVoicedMs(totals)));
+    const allRows = listRows(noteBins, grouping, settings);
+    const longestMs = Math.max(...allRows.map(({ totals }) => getVoicedMs(totals)));
+    const rows = allRows.filter(({ totals }) => getVoicedMs(totals) >= Math.min(MINIMUM_PLAYED_MS, longestMs));
 
     return (
         <View style={styles.table}>

@@ -12,7 +12,7 @@ import { LargeNoteName } from './LargeNoteName';
 import { ReadoutValues } from './ReadoutValues';
 
 const LISTENING_LABEL = 'Listening…';
-const NOTE_TOP = 66;
+const NOTE_TOP = 72;
 const NOTE_HEIGHT = 104;
 
 /** Subscribes to the audio itself, so that no parent renders with it. */

@@ -1,10 +1,10 @@
 /** The gauge is laid out in these units, then scaled to its screen. */
 export const GAUGE_WIDTH = 358;
-export const GAUGE_HEIGHT = 164;
-export const DIAL_HEIGHT = 112;
+export const GAUGE_HEIGHT = 170;
+export const DIAL_HEIGHT = 118;
 export const DIAL_RADIUS = 222;
 export const PIVOT_X = GAUGE_WIDTH / 2;
-export const PIVOT_Y = DIAL_RADIUS + 22;
+export const PIVOT_Y = DIAL_RADIUS + 28;
 
 export const FULL_SCALE_CENTS = 50;
 export const RADIANS_PER_CENT = 0.016;

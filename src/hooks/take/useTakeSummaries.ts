@@ -1,8 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { NoteBin } from '../../analysis/histogram';
+import { yieldToEventLoop } from '../../services/scheduling';
 import type { Take } from '../../storage/take';
 import { useRuntime } from '../app/useRuntime';
+
+const SUMMARIES_PER_STEP = 100;
 
 /** Returns the note bins of each take, in the order of `takes`, or null while they load. Loads only while focused. */
 export function useTakeSummaries(takes: readonly Take[]): NoteBin[][] | null {
@@ -19,6 +22,7 @@ export function useTakeSummaries(takes: readonly Take[]): NoteBin[][] | null {
             for (const take of takes) {
                 // A take whose files are gone has no notes to add; Analysis explains that when it is opened.
                 summaries.push(await takeRepository.loadNoteBins(take).catch(() => []));
+                if (summaries.length % SUMMARIES_PER_STEP === 0) await yieldToEventLoop();
                 if (isCancelled) return;
             }
             setLoaded({ takes, summaries });
