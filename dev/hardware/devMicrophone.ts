@@ -1,6 +1,6 @@
 import type { AudioInterruption, AudioSource, AudioStartResult } from '../../src/services/audioSource';
 import { createEmitter } from '../../src/services/emitter';
-import { createTaskQueue } from '../../src/storage/taskQueue';
+import { createTaskQueue } from '../../src/services/taskQueue';
 import type { CloseInput, OpenInput } from './audioInput';
 
 export interface InputDevice {

@@ -1,8 +1,8 @@
 import type { KeyValueStorage } from '../services/keyValueStorage';
+import { createTaskQueue } from '../services/taskQueue';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { settingsSchema } from './settingsSchema';
 import { parseJsonObject, pickValidFields } from './storedJson';
-import { createTaskQueue } from './taskQueue';
 
 export const SETTINGS_KEY = 'settings:v1';
 

@@ -1,8 +1,8 @@
 import { createEmitter, type Unsubscribe } from '../services/emitter';
 import type { KeyValueStorage } from '../services/keyValueStorage';
+import { createTaskQueue, type EnqueueTask } from '../services/taskQueue';
 import type { Take } from './take';
 import { deleteTakeRecord, writeTakeRecord } from './takeRecords';
-import { createTaskQueue, type EnqueueTask } from './taskQueue';
 
 export type TakeChange = { type: 'LOADED'; takes: Take[] } | { type: 'STORED'; take: Take } | { type: 'REMOVED'; takeId: string };
 

@@ -2,6 +2,7 @@ import type { NoteBin } from '../analysis/histogram';
 import type { MeasuredFrames } from '../dsp/frames';
 import type { TuningSettings } from '../music/tuning';
 import type { Unsubscribe } from '../services/emitter';
+import { createTaskQueue } from '../services/taskQueue';
 import { createFallbackTake, recoverTakes } from './recovery';
 import type { Settings } from './settings';
 import type { Take } from './take';
@@ -11,7 +12,6 @@ import { countTakeBytes, countTakeSamples } from './takeFiles';
 import type { TakeChange } from './takeIndex';
 import { readTakeRecords } from './takeRecords';
 import { beginTake, type TakeWriter } from './takeWriter';
-import { createTaskQueue } from './taskQueue';
 
 export type { TakeWriter };
 
@@ -34,7 +34,7 @@ export interface TakeRepository {
     /** Returns the bins for the take's current tuning, from memory or its summary file where possible. */
     loadNoteBins(take: Take): Promise<NoteBin[]>;
     hasAudio(take: Take): boolean;
-    getUsedBytes(takes: readonly Take[]): number;
+    getTakeBytes(take: Take): number;
     onChange(listener: (change: TakeChange) => void): Unsubscribe;
 }
 
@@ -67,7 +67,7 @@ export function createTakeRepository(services: StorageServices, createId: () => 
         loadFrames: context.loadFrames,
         loadNoteBins: context.grader.loadNoteBins,
         hasAudio: (take) => countTakeSamples(documents, take.id) > 0,
-        getUsedBytes: (takes) => takes.reduce((byteCount, take) => byteCount + getTakeBytes(take), 0),
+        getTakeBytes,
         onChange: index.onChange,
     };
 }

@@ -1,5 +1,6 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useRuntime } from '../../hooks/app/useRuntime';
+import { useTakeValues } from '../../hooks/take/useTakeValues';
 import { useAppSelector } from '../../state/hooks';
 import { selectTakes } from '../../state/takes/takesSlice';
 import { MessageView } from '../common/MessageView';
@@ -13,8 +14,8 @@ import { TakeListLoader } from './TakeListLoader';
 export function LibraryScreen(): ReactElement {
     const { takeRepository } = useRuntime();
     const takes = useAppSelector(selectTakes);
-    const usedBytes = useMemo(() => takeRepository.getUsedBytes(takes), [takeRepository, takes]);
-    const usage = `${formatCount(takes.length, 'take')} · ${formatBytes(usedBytes)}`;
+    const usedBytes = useTakeValues(takes, takeRepository.getTakeBytes)?.reduce((sum, byteCount) => sum + byteCount, 0);
+    const usage = `${formatCount(takes.length, 'take')} · ${usedBytes === undefined ? '…' : formatBytes(usedBytes)}`;
 
     return (
         <Screen

@@ -1,9 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getVoicedMs } from '../../analysis/gradeTotals';
 import { mergeNoteBins, type NoteBin } from '../../analysis/histogram';
 import { isLongEnoughToJudge } from '../../analysis/weakNotes';
-import { useTakeSummaries } from '../../hooks/take/useTakeSummaries';
+import { useRuntime } from '../../hooks/app/useRuntime';
+import { useTakeValues } from '../../hooks/take/useTakeValues';
 import type { Take } from '../../storage/take';
 import { SPACING } from '../../styles/layout';
 import { AppText } from '../common/AppText';
@@ -23,7 +24,10 @@ function findLatestTake(takes: Take[], summaries: NoteBin[][], noteIndex: number
 
 /** `takes` is newest first. */
 export function Tendencies({ takes }: { takes: Take[] }): ReactElement {
-    const summaries = useTakeSummaries(takes);
+    const { takeRepository } = useRuntime();
+    // A take whose files are gone has no notes to add. Analysis explains that when the take is opened.
+    const loadSummary = useCallback((take: Take) => takeRepository.loadNoteBins(take).catch(() => []), [takeRepository]);
+    const summaries = useTakeValues(takes, loadSummary);
     const bins = useMemo(() => mergeNoteBins(summaries?.flat() ?? []).filter(isLongEnoughToJudge), [summaries]);
     const [selectedNoteIndex, setSelectedNoteIndex] = useState<number | null>(null);
     const selectedBin = bins.find((bin) => bin.noteIndex === selectedNoteIndex);

@@ -7,7 +7,6 @@ import { useWindowClass } from '../../hooks/app/useWindowClass';
 import { gradeCents } from '../../music/grades';
 import { INSTRUMENTS } from '../../music/instruments';
 import { formatNoteName } from '../../music/noteNames';
-import { applyOpacity } from '../../styles/colors';
 import { RADIUS, SPACING } from '../../styles/layout';
 import { ChartText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -71,6 +70,6 @@ const useStyles = createStylesHook((palette) => ({
     cell: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: RADIUS.md },
     unplayed: { borderStyle: 'dashed', borderColor: palette.outline },
     FLAT: { borderColor: palette.flat, backgroundColor: palette.flat },
-    PURE: { borderColor: applyOpacity(palette.pureFill, 0.2), backgroundColor: applyOpacity(palette.pureFill, 0.11) },
+    PURE: { borderColor: palette.pureContainer, backgroundColor: palette.pureContainer },
     SHARP: { borderColor: palette.sharp, backgroundColor: palette.sharp },
 }));

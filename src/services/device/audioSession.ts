@@ -1,4 +1,5 @@
 import { AudioManager, type SessionOptions } from 'react-native-audio-api';
+import { createTaskQueue, type EnqueueTask } from '../taskQueue';
 
 export interface AudioSessionOwner {
     /** The library replaces an omitted category or mode with an empty string, so both are required. */
@@ -9,8 +10,8 @@ export interface AudioSessionOwner {
 
 /** The process's one audio session. `activate` and `deactivate` are called only from a queued task. */
 export interface AudioSession {
-    /** Runs `task` after all earlier tasks have settled. The native calls use a thread pool and would otherwise overlap. */
-    enqueueTask<Result>(task: () => Promise<Result>): Promise<Result>;
+    /** The native calls use a thread pool, and would overlap without this queue. */
+    enqueueTask: EnqueueTask;
     /** Rejects when the system refuses, as it does during a call. */
     activate(owner: AudioSessionOwner): Promise<void>;
     /** Does nothing unless `owner` holds the session, so a late call cannot silence the next owner. Never rejects. */
@@ -19,15 +20,10 @@ export interface AudioSession {
 }
 
 export function createAudioSession(): AudioSession {
-    let lastTask: Promise<unknown> = Promise.resolve();
     let currentOwner: AudioSessionOwner | null = null;
 
     return {
-        enqueueTask: (task) => {
-            const result = lastTask.then(task);
-            lastTask = result.catch(() => undefined);
-            return result;
-        },
+        enqueueTask: createTaskQueue(),
         activate: async (owner) => {
             if (currentOwner === owner) return;
             await currentOwner?.handlePreemption?.();

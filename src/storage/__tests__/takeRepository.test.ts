@@ -68,10 +68,10 @@ describe('loadNoteBins', () => {
     });
 });
 
-describe('getUsedBytes', () => {
+describe('getTakeBytes', () => {
     it('equals the space that deleting the take frees', async () => {
         const { services, repository, take } = await createSavedTake();
-        const usedBytes = repository.getUsedBytes([take]);
+        const usedBytes = repository.getTakeBytes(take);
         services.fileStorage.setFreeBytes(0);
 
         await repository.deleteTake(take.id);
