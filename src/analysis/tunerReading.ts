@@ -21,7 +21,7 @@ const SMOOTHING_FRAME_COUNT = 15;
 const NOTE_HYSTERESIS_SEMITONES = 0.1;
 
 /** A smaller change keeps the previous reading, so a steady tone's last digit does not flicker. */
-const DEADBAND_CENTS = 0.2;
+const DEADBAND_CENTS = 0.15;
 
 function countAgreeingFrames(pitch: Float32Array, lastIndex: number): number {
     let frameCount = 1;
@@ -35,13 +35,24 @@ function countAgreeingFrames(pitch: Float32Array, lastIndex: number): number {
     return frameCount;
 }
 
-/** Returns the median of the newest confirmed run of frames, or null without one. */
+/** Leaves out the lowest and the highest fifth, where an attack's frames lie. */
+function computeTrimmedMean(values: Float32Array): number {
+    const trimCount = Math.round(values.length / 5);
+    const keptValues = values
+        .slice()
+        .sort()
+        .subarray(trimCount, values.length - trimCount);
+    return keptValues.reduce((sum, value) => sum + value) / keptValues.length;
+}
+
+/** Returns the pitch of the newest confirmed run of frames, or null without one. */
 function findSmoothedPitch(pitch: Float32Array): number | null {
     for (let lastIndex = pitch.length - 1; lastIndex >= 0; lastIndex--) {
         if (pitch[lastIndex] === 0) continue;
         const frameCount = countAgreeingFrames(pitch, lastIndex);
-        if (frameCount >= CONFIRMATION_FRAME_COUNT)
-            return pitch.slice(lastIndex + 1 - frameCount, lastIndex + 1).sort()[frameCount >> 1];
+        if (frameCount >= CONFIRMATION_FRAME_COUNT) {
+            return computeTrimmedMean(pitch.subarray(lastIndex + 1 - frameCount, lastIndex + 1));
+        }
     }
     return null;
 }
@@ -56,7 +67,8 @@ export function computeReading({ gradedPitch, tuning }: GradedFrames, previous: 
     if (pitch === null) return null;
 
     const target = previous !== null && isWithinHysteresis(pitch, previous.target) ? previous.target : findTarget(pitch, tuning);
-    const cents = (pitch - target.pitch) * CENTS_PER_SEMITONE;
+    // Rounded as it is shown, so that "+5.0" is never sharp at a tolerance of 5.
+    const cents = Math.round((pitch - target.pitch) * CENTS_PER_SEMITONE * 10) / 10;
     if (previous?.target === target && Math.abs(cents - previous.cents) < DEADBAND_CENTS) return previous;
     return { target, pitch, cents, grade: gradeCents(cents, tuning.settings.pureToleranceCents) };
 }

@@ -20,6 +20,8 @@ export interface Palette {
     flatFill: string;
     pureFill: string;
     sharpFill: string;
+    /** A quiet background for `pure` text. */
+    pureContainer: string;
     record: string;
     onRecord: string;
     error: string;
@@ -59,6 +61,7 @@ export const THEME_TOKENS: Record<ThemeId, ThemeTokens> = {
             flatFill: '#7196FF',
             pureFill: '#5EEAC0',
             sharpFill: '#F5A623',
+            pureContainer: '#1C3A4F',
             record: '#D92D3A',
             onRecord: '#FFFFFF',
             error: '#FF9AA2',
@@ -85,8 +88,9 @@ export const THEME_TOKENS: Record<ThemeId, ThemeTokens> = {
             pure: '#047A62',
             sharp: '#B45309',
             flatFill: '#4468FF',
-            pureFill: '#05A081',
+            pureFill: '#059C7E',
             sharpFill: '#D96F00',
+            pureContainer: '#E6F6F2',
             record: '#C62828',
             onRecord: '#FFFFFF',
             error: '#C62828',
@@ -115,6 +119,7 @@ export const THEME_TOKENS: Record<ThemeId, ThemeTokens> = {
             flatFill: '#7FA8FF',
             pureFill: '#A6EBB8',
             sharpFill: '#FF7E4A',
+            pureContainer: '#383727',
             record: '#D0342C',
             onRecord: '#FFFFFF',
             error: '#FF9AA2',
@@ -143,6 +148,7 @@ export const THEME_TOKENS: Record<ThemeId, ThemeTokens> = {
             flatFill: '#3F66E8',
             pureFill: '#12967A',
             sharpFill: '#D2660A',
+            pureContainer: '#E6F0E4',
             record: '#A82424',
             onRecord: '#FFFFFF',
             error: '#A82424',
@@ -171,6 +177,7 @@ export const THEME_TOKENS: Record<ThemeId, ThemeTokens> = {
             flatFill: '#6FA2FF',
             pureFill: '#6BFFD0',
             sharpFill: '#FFA200',
+            pureContainer: '#1B2D27',
             record: '#E01B24',
             onRecord: '#FFFFFF',
             error: '#FF9AA2',

@@ -10,9 +10,9 @@ export interface PitchRange {
 /** Chooses the vertical range for the time in view. It returns `current` itself when that still serves. */
 export type PitchRangeFitter = (reader: FrameReader, startMs: number, endMs: number, current: PitchRange) => PitchRange;
 
-const FOLLOW_SEMITONES = 3;
+const LIVE_RADIUS_SEMITONES = 3;
+const TAKE_RADIUS_SEMITONES = 2;
 const MARGIN_SEMITONES = 0.8;
-const MINIMUM_TAKE_SPAN_SEMITONES = 4;
 
 /** On a wide range, the margin grows so that it still holds a label. */
 const MARGIN_FRACTION = 0.1;
@@ -25,17 +25,18 @@ const SAMPLING_STRIDE = 4;
 const AGREEMENT_RATIO = 1.04;
 
 export const DEFAULT_PITCH_RANGE: PitchRange = {
-    lowPitch: A4_NOTE_INDEX - FOLLOW_SEMITONES,
-    highPitch: A4_NOTE_INDEX + FOLLOW_SEMITONES,
+    lowPitch: A4_NOTE_INDEX - LIVE_RADIUS_SEMITONES,
+    highPitch: A4_NOTE_INDEX + LIVE_RADIUS_SEMITONES,
 };
 
-/** Returns the lowest and highest sustained pitch between two times, or null without one. */
-export function findPitchExtent(reader: FrameReader, startMs: number, endMs: number): PitchRange | null {
+/** Returns the lowest, highest and latest sustained pitch between two times, or null without one. */
+function findPitchExtent(reader: FrameReader, startMs: number, endMs: number): (PitchRange & { latestPitch: number }) | null {
     const startIndex = findReadableIndex(reader, startMs);
     const { freqHz } = reader.readFrames(startIndex, findReadableIndex(reader, endMs));
     const frameCount = freqHz.length;
     let lowestHz = Infinity;
     let highestHz = 0;
+    let latestHz = UNVOICED_HZ;
     let previousHz = UNVOICED_HZ;
     // Sampling on absolute indexes reads the same frames while the window scrolls.
     for (let index = SAMPLING_STRIDE - (startIndex % SAMPLING_STRIDE); index < frameCount; index += SAMPLING_STRIDE) {
@@ -43,26 +44,33 @@ export function findPitchExtent(reader: FrameReader, startMs: number, endMs: num
         if (frequencyHz < previousHz * AGREEMENT_RATIO && previousHz < frequencyHz * AGREEMENT_RATIO) {
             if (frequencyHz < lowestHz) lowestHz = frequencyHz;
             if (frequencyHz > highestHz) highestHz = frequencyHz;
+            latestHz = frequencyHz;
         }
         previousHz = frequencyHz;
     }
-    return highestHz === 0 ? null : { lowPitch: convertHzToPitch(lowestHz), highPitch: convertHzToPitch(highestHz) };
-}
-
-function createFitter(minimumSpanSemitones: number): PitchRangeFitter {
-    return (reader, startMs, endMs, current) => {
-        const extent = findPitchExtent(reader, startMs, endMs);
-        if (extent === null) return current;
-
-        const extentSpan = extent.highPitch - extent.lowPitch;
-        const margin = Math.max(MARGIN_SEMITONES, extentSpan * MARGIN_FRACTION, (minimumSpanSemitones - extentSpan) / 2);
-        const fitted = { lowPitch: extent.lowPitch - margin, highPitch: extent.highPitch + margin };
-        const largestShift = Math.max(Math.abs(fitted.lowPitch - current.lowPitch), Math.abs(fitted.highPitch - current.highPitch));
-        return largestShift < HYSTERESIS_SEMITONES ? current : fitted;
+    if (latestHz === UNVOICED_HZ) return null;
+    return {
+        lowPitch: convertHzToPitch(lowestHz),
+        highPitch: convertHzToPitch(highestHz),
+        latestPitch: convertHzToPitch(latestHz),
     };
 }
 
-/** The recent pitch ±3 semitones, wider while a leap is in view. */
-export const fitLiveRange: PitchRangeFitter = createFitter(2 * FOLLOW_SEMITONES);
+function fitAroundPitch(extent: PitchRange, centerPitch: number, radius: number, current: PitchRange): PitchRange {
+    const margin = Math.max(MARGIN_SEMITONES, (extent.highPitch - extent.lowPitch) * MARGIN_FRACTION);
+    const lowPitch = Math.min(centerPitch - radius, extent.lowPitch - margin);
+    const highPitch = Math.max(centerPitch + radius, extent.highPitch + margin);
+    const largestShift = Math.max(Math.abs(lowPitch - current.lowPitch), Math.abs(highPitch - current.highPitch));
+    return largestShift < HYSTERESIS_SEMITONES ? current : { lowPitch, highPitch };
+}
 
-export const fitTakeRange: PitchRangeFitter = createFitter(MINIMUM_TAKE_SPAN_SEMITONES);
+/** The latest pitch ±3 semitones, wider while a leap is in view. */
+export const fitLiveRange: PitchRangeFitter = (reader, startMs, endMs, current) => {
+    const extent = findPitchExtent(reader, startMs, endMs);
+    return extent ? fitAroundPitch(extent, extent.latestPitch, LIVE_RADIUS_SEMITONES, current) : current;
+};
+
+export const fitTakeRange: PitchRangeFitter = (reader, startMs, endMs, current) => {
+    const extent = findPitchExtent(reader, startMs, endMs);
+    return extent ? fitAroundPitch(extent, (extent.lowPitch + extent.highPitch) / 2, TAKE_RADIUS_SEMITONES, current) : current;
+};

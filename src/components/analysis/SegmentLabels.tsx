@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { computeTileDurationMs, TILE_WIDTH } from '../../analysis/graph/tileGrid';
+import { TILE_STEPS, TILE_WIDTH } from '../../analysis/graph/tileGrid';
 import type { NoteSegment } from '../../analysis/noteSegments';
 import { useGraphLayout, usePointStyle } from '../../hooks/graph/useGraphLayout';
 import { useVisibleSteps } from '../../hooks/graph/useVisibleSteps';
@@ -40,7 +40,7 @@ export const SegmentLabels = memo(function SegmentLabels({
     toleranceCents: number;
 }): ReactElement | null {
     const { timeViewport, plotWidth, plotHeight } = useGraphLayout();
-    const steps = useVisibleSteps(timeViewport, plotWidth, computeTileDurationMs);
+    const steps = useVisibleSteps(timeViewport, plotWidth, TILE_STEPS);
     if (steps === null) return null;
 
     const viewStartMs = steps.firstIndex * steps.stepMs;

@@ -2,15 +2,12 @@ import { memo, type ReactElement, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { clampValue } from '../../analysis/clampValue';
 import type { FrameSource } from '../../analysis/frameSource';
 import { buildHighlightPath } from '../../analysis/graph/highlightPath';
-import { getRedrawIndex } from '../../analysis/graph/redrawInterval';
+import { getSliceRevision } from '../../analysis/graph/redrawInterval';
 import { type PitchScale, TILE_WIDTH } from '../../analysis/graph/tileGrid';
 import { buildTracePaths } from '../../analysis/graph/tracePaths';
 import type { NoteSegment } from '../../analysis/noteSegments';
-import { VIBRATO_WINDOW_FRAMES } from '../../analysis/vibrato';
-import { getFrameIndex } from '../../dsp/frames';
 import { useAppTheme } from '../../hooks/app/useAppTheme';
 import { getViewFraction } from '../../hooks/graph/timeViewport';
 import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
@@ -41,10 +38,8 @@ export const GraphTile = memo(function GraphTile(props: GraphTileProps): ReactEl
     const { palette } = useAppTheme();
     const { timeViewport, pitchViewport, plotWidth, plotHeight } = useGraphLayout();
 
-    // The snapshot changes, and the tile renders, only while new frames fall in it or can still change its grades.
-    const firstIndex = getFrameIndex(startMs);
-    const finalIndex = getFrameIndex(startMs + durationMs) + VIBRATO_WINDOW_FRAMES;
-    useSyncExternalStore(subscribe, () => clampValue(getRedrawIndex(source), firstIndex, finalIndex));
+    const slice = { startMs, durationMs, width: TILE_WIDTH };
+    useSyncExternalStore(subscribe, () => getSliceRevision(source, slice));
 
     const horizontalTransform = useAnimatedStyle(() => ({
         transform: [
@@ -59,7 +54,6 @@ export const GraphTile = memo(function GraphTile(props: GraphTileProps): ReactEl
         ],
     }));
 
-    const slice = { startMs, durationMs, width: TILE_WIDTH };
     const tracePaths = buildTracePaths(source, slice, scale);
     const highlightPath = highlightedSegments ? buildHighlightPath(highlightedSegments, slice) : '';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PitchRange } from '../../analysis/graph/pitchRange';
-import { computeTileDurationMs, fitPitchScale } from '../../analysis/graph/tileGrid';
+import { fitPitchScale, TILE_STEPS } from '../../analysis/graph/tileGrid';
 import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
 import { listStepIndexes, useVisibleSteps } from '../../hooks/graph/useVisibleSteps';
 import { GraphTile, type TileContent } from './GraphTile';
@@ -13,7 +13,7 @@ interface TileRowProps extends TileContent {
 
 export const TileRow = memo(function TileRow({ range, ...tileProps }: TileRowProps): ReactElement | null {
     const { timeViewport, plotWidth, plotHeight } = useGraphLayout();
-    const steps = useVisibleSteps(timeViewport, plotWidth, computeTileDurationMs);
+    const steps = useVisibleSteps(timeViewport, plotWidth, TILE_STEPS);
     const [scale, setScale] = useState(() => fitPitchScale(range, plotHeight, null));
     const fittedScale = fitPitchScale(range, plotHeight, scale);
     if (fittedScale !== scale) setScale(fittedScale);

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import type { TimeSteps } from '../../analysis/graph/timeSteps';
 import { createStylesHook } from '../../hooks/app/useAppTheme';
 import { getViewFraction } from '../../hooks/graph/timeViewport';
 import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
@@ -12,17 +13,14 @@ import { AXIS_HEIGHT, GUTTER_WIDTH } from './graphMetrics';
 /** The axis counts back from the present, or forward from a time in milliseconds. */
 export type TimeOrigin = 'NOW' | number;
 
-const TICK_STEPS_MS = [1000, 2000, 5000, 10_000, 15_000, 30_000, 60_000, 120_000, 180_000];
-const LONGEST_TICK_STEP_MS = 300_000;
 const TICK_WIDTH = 60;
+const TICK_STEPS: TimeSteps = {
+    durationsMs: [1, 2, 5, 10, 15, 30, 60, 120, 180, 300].map((seconds) => seconds * 1000),
+    minimumWidth: TICK_WIDTH,
+};
 
 /** A label fades out before its end, this far from its centre, is cut by the card's edge. */
 const LABEL_HALF_WIDTH = 16;
-
-function computeTickStepMs(msPerPx: number): number {
-    'worklet';
-    return TICK_STEPS_MS.find((stepMs) => stepMs >= TICK_WIDTH * msPerPx) ?? LONGEST_TICK_STEP_MS;
-}
 
 function formatTick(offsetMs: number, origin: TimeOrigin): string {
     if (origin !== 'NOW') return formatClock(offsetMs);
@@ -57,7 +55,7 @@ export const TimeAxis = memo(function TimeAxis({ origin, rightInset }: { origin:
     const { timeViewport, plotWidth } = useGraphLayout();
     const fixedOriginMs = useDerivedValue(() => (origin === 'NOW' ? 0 : origin));
     const originMs = origin === 'NOW' ? timeViewport.maximumMs : fixedOriginMs;
-    const steps = useVisibleSteps(timeViewport, plotWidth, computeTickStepMs, originMs);
+    const steps = useVisibleSteps(timeViewport, plotWidth, TICK_STEPS, originMs);
     const offsetsMs = steps === null ? [] : listStepIndexes(steps).map((index) => index * steps.stepMs);
 
     return (

@@ -11,7 +11,7 @@ const NOTICES: Record<BlockedStatus, MessageContent> = {
         icon: 'microphone',
         title: 'Let Centline hear you play',
         message:
-            'The tuner listens through the microphone. Nothing is saved until you press Record, and nothing leaves this phone.',
+            'The tuner listens through the microphone. Nothing is saved until you press Record, and Centline sends nothing anywhere.',
     },
     PERMISSION_DENIED: {
         icon: 'microphone-off',

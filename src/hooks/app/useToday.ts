@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
+import { useScreenReturnEffect } from './useScreenReturnEffect';
 
 function getTodayStartMs(): number {
     return dayjs().startOf('day').valueOf();
@@ -10,13 +9,6 @@ function getTodayStartMs(): number {
 /** Returns today's local midnight. A tab stays mounted for days, so it is read again on each return to the screen. */
 export function useToday(): number {
     const [todayStartMs, setTodayStartMs] = useState(getTodayStartMs);
-    useFocusEffect(
-        useCallback(() => {
-            const updateToday = (): void => setTodayStartMs(getTodayStartMs());
-            const subscription = AppState.addEventListener('change', updateToday);
-            updateToday();
-            return () => subscription.remove();
-        }, [])
-    );
+    useScreenReturnEffect(useCallback(() => setTodayStartMs(getTodayStartMs()), []));
     return todayStartMs;
 }

@@ -18,6 +18,9 @@ export interface GraphGestureOptions {
 const PAN_THRESHOLD_PX = 8;
 const TAP_TOLERANCE_PX = 12;
 
+/** Coasts about as far as a native scroll view. */
+const FLING_DECELERATION = 0.9998;
+
 /** Pan with momentum, pinch and tap, for a plot that starts `plotLeft` pixels into the gesture's view. */
 export function useGraphGestures(
     viewport: TimeViewport,
@@ -48,6 +51,7 @@ export function useGraphGestures(
                 viewport.endMs.set(
                     withDecay({
                         velocity: -velocityX,
+                        deceleration: FLING_DECELERATION,
                         velocityFactor: spanMs / plotWidth,
                         clamp: [earliestEndMs, viewport.maximumMs.get()],
                     })

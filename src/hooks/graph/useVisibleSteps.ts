@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { selectStepMs, type TimeSteps } from '../../analysis/graph/timeSteps';
 import { getStartMs, type TimeViewport } from './timeViewport';
 
 /** Step `i` is the time from `i * stepMs` to `(i + 1) * stepMs` after the origin. */
@@ -19,18 +20,18 @@ export function listStepIndexes({ firstIndex, lastIndex }: VisibleSteps): number
 
 /**
  * Divides time into steps and returns those in view, so the caller renders when a step enters or leaves and not on every
- * display frame. `computeStepMs` must be a worklet. The result is null until the UI thread first reports.
+ * display frame. The result is null until the UI thread first reports.
  */
 export function useVisibleSteps(
     viewport: TimeViewport,
     width: number,
-    computeStepMs: (msPerPx: number) => number,
+    timeSteps: TimeSteps,
     originMs?: SharedValue<number>
 ): VisibleSteps | null {
     const [visibleSteps, setVisibleSteps] = useState<VisibleSteps | null>(null);
     useAnimatedReaction(
         () => {
-            const stepMs = computeStepMs(viewport.spanMs.get() / width);
+            const stepMs = selectStepMs(timeSteps, viewport.spanMs.get() / width);
             const offsetMs = originMs?.get() ?? 0;
             return {
                 stepMs,

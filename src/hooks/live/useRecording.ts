@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler } from 'react-native';
 import type { CaptureStatus } from '../../audio/audioCapture';
 import { createAnalysisHref, navigateBack } from '../app/navigation';
@@ -7,18 +7,49 @@ import { useRuntime } from '../app/useRuntime';
 import { useSettings } from '../app/useSettings';
 import { useSnackbar } from '../app/useSnackbar';
 
-export type RecordingState =
-    | { phase: 'WAITING' }
-    | { phase: 'LOW_STORAGE' }
-    | { phase: 'FAILED' }
-    | { phase: 'RECORDING'; takeName: string; startFrameIndex: number };
+type RecordingState =
+    { phase: 'WAITING' | 'LOW_STORAGE' | 'FAILED' } | { phase: 'RECORDING'; takeName: string; startFrameIndex: number };
 
-/** Records one take: it starts when the microphone runs, and opens Analysis when it stops. Leaving the screen saves it. */
+/** Opens Analysis when the recording stops, and stops the recording when the screen is left in any way. */
+function useRecordingEnd(): void {
+    const { recorder } = useRuntime();
+    const showSnackbar = useSnackbar();
+    const hasEndedOnBlur = useRef(false);
+
+    useFocusEffect(
+        useCallback(() => {
+            // A link can cover this screen. On return from it, the take is already saved.
+            if (hasEndedOnBlur.current) return navigateBack();
+
+            /** Returns false if nothing was being recorded. */
+            function stopRecording(): boolean {
+                const isRecording = recorder.getProgress() !== null;
+                recorder.stopRecording();
+                return isRecording;
+            }
+
+            const backSubscription = BackHandler.addEventListener('hardwareBackPress', stopRecording);
+            const unsubscribe = recorder.onFinish(({ take, reason }) => {
+                if (take !== null) return router.replace(createAnalysisHref(take.id, { stopReason: reason }));
+                showSnackbar('Nothing was recorded, so no take was saved.');
+                navigateBack();
+            });
+            return () => {
+                unsubscribe();
+                backSubscription.remove();
+                hasEndedOnBlur.current = stopRecording();
+            };
+        }, [recorder, showSnackbar])
+    );
+}
+
+/** Records one take, from the moment that the microphone runs. */
 export function useRecording(captureStatus: CaptureStatus): { recording: RecordingState; retryRecording: () => void } {
     const { capture, recorder } = useRuntime();
     const settings = useSettings();
-    const showSnackbar = useSnackbar();
+    const isFocused = useIsFocused();
     const [recording, setRecording] = useState<RecordingState>({ phase: 'WAITING' });
+    useRecordingEnd();
 
     const startRecording = useEffectEvent(() =>
         recorder.startRecording(settings).then((result) => {
@@ -27,36 +58,15 @@ export function useRecording(captureStatus: CaptureStatus): { recording: Recordi
             else if (progress !== null) setRecording({ phase: 'RECORDING', ...progress });
         })
     );
-    const canStart = captureStatus === 'RUNNING' && recording.phase === 'WAITING';
+    const canStart = isFocused && captureStatus === 'RUNNING' && recording.phase === 'WAITING';
     useEffect(() => {
-        if (canStart) startRecording();
+        if (canStart) void startRecording();
     }, [canStart]);
 
     useEffect(() => {
         // Android may allow another prompt after a denial.
-        if (capture.getStatus() === 'PERMISSION_DENIED') capture.requestAccess();
+        if (capture.getStatus() === 'PERMISSION_DENIED') void capture.requestAccess();
     }, [capture]);
-
-    useEffect(() => {
-        const unsubscribe = recorder.onFinish(({ take, reason }) => {
-            if (take === null) {
-                showSnackbar('Nothing was recorded, so no take was saved.');
-                navigateBack();
-            } else {
-                router.replace(createAnalysisHref(take.id, { stopReason: reason }));
-            }
-        });
-        const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            const isRecording = recorder.getProgress() !== null;
-            recorder.stopRecording();
-            return isRecording;
-        });
-        return () => {
-            unsubscribe();
-            backSubscription.remove();
-            recorder.stopRecording();
-        };
-    }, [recorder, showSnackbar]);
 
     return { recording, retryRecording: () => setRecording({ phase: 'WAITING' }) };
 }
