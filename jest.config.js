@@ -1,3 +1,6 @@
+// Far from UTC, so that a test fails if the app confuses a local day with a UTC day.
+process.env.TZ = 'Pacific/Auckland';
+
 const TRANSFORMED_PACKAGES = [
     '(jest-)?react-native',
     '@react-native',

@@ -1,3 +1,4 @@
+import { createRandom } from '../scripts/bench/signals';
 import { SAMPLE_RATE_HZ } from '../src/dsp/frames';
 
 export interface ToneOptions {
@@ -43,4 +44,13 @@ export function concatenateSamples(...parts: Float32Array[]): Float32Array {
         offset += part.length;
     }
     return samples;
+}
+
+/** Returns seeded noise whose level falls by 6 dB an octave, like the rumble of a room. */
+export function createBrownNoise(durationSec: number, rmsDb: number, seed = 1): Float32Array {
+    const getRandom = createRandom(seed);
+    let level = 0;
+    const samples = createSilence(durationSec).map(() => (level = 0.998 * level + getRandom() - 0.5));
+    const rms = Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
+    return samples.map((sample) => (sample / rms) * 10 ** (rmsDb / 20));
 }

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { advanceTime, pressButton, pressControl, typeText } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { launchWithTake } from '../app/takes';
+import { listTakeFiles } from '../fixtures/takeStorage';
 import { createTone } from '../signals';
 
 it('acceptance check 1, empty library: a fresh install has no takes', async () => {
@@ -26,19 +27,18 @@ describe('acceptance check 7, rename and delete', () => {
         expect(screen.queryByText('Take 1')).toBeNull();
     });
 
-    it('removes a deleted take with its audio, frame and retuned files', async () => {
-        const { services } = await launchWithTake(createTone(440, 1), { url: '/library' });
+    it('removes a deleted take with its audio, frame, summary and retuned files', async () => {
+        const { services, take } = await launchWithTake(createTone(440, 1), { url: '/library' });
         await pressButton(/^Take 1,/);
         await pressButton('Retune');
         await pressButton('Back');
-        expect(services.fileStorage.cache.listFileNames('retuned')).toHaveLength(1);
+        expect(listTakeFiles(services, take.id)).toHaveLength(4);
 
         await pressButton('Actions for Take 1');
         await pressControl('menuitem', 'Delete');
         await pressButton('Delete');
 
         expect(screen.getByText('No takes yet — press Record')).toBeOnTheScreen();
-        expect(services.fileStorage.documents.listFileNames('takes')).toEqual([]);
-        expect(services.fileStorage.cache.listFileNames('retuned')).toEqual([]);
+        expect(listTakeFiles(services, take.id)).toEqual([]);
     });
 });

@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { AUDIO_DIRECTORY } from '../../src/storage/takePaths';
 import { advanceTime, pressButton, pressControl } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -33,7 +34,7 @@ it('acceptance check 10, permission denied: Record is blocked with a settings bu
     expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
     expect(app.getTakes()).toEqual([]);
-    expect(services.fileStorage.documents.listFileNames('takes')).toEqual([]);
+    expect(services.fileStorage.documents.listFileNames(AUDIO_DIRECTORY)).toEqual([]);
 });
 
 describe('acceptance check 11, volume graph toggle', () => {

@@ -76,7 +76,6 @@ export function pinchGraph(scale: number, widthFraction = 0.5) {
 }
 
 export function tapGraph(widthFraction: number) {
-    return triggerEvent(() =>
-        fireGestureHandler(getByGestureTestId('graph-tap'), [{ x: GUTTER_WIDTH + widthFraction * PLOT_WIDTH }])
-    );
+    const touch = { x: GUTTER_WIDTH + widthFraction * PLOT_WIDTH };
+    return performGesture('graph-tap', touch, touch);
 }

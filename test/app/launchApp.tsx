@@ -1,4 +1,5 @@
 import { act, renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import type { PitchShifter } from '../../src/audio/pitchShifter';
 import { RuntimeProvider } from '../../src/components/app/RuntimeProvider';
 import { convertSamplesToMs } from '../../src/dsp/frames';
@@ -11,6 +12,7 @@ import { installFakeAppState } from '../fakes/fakeAppState';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { advanceTime } from './interactions';
 
+const PHONE_WINDOW = { width: 390, height: 844 };
 const BUFFER_SIZE = 1024;
 const POSITION_INTERVAL_MS = 100;
 
@@ -20,11 +22,13 @@ export interface LaunchOptions {
     services?: FakeServices;
     settings?: Partial<Settings>;
     pitchShifter?: PitchShifter;
+    window?: { width: number; height: number };
 }
 
 /** Renders the real routes, detector, recorder and storage over fake hardware. */
-export async function launchApp({ url = '/', services = createFakeServices(), settings, pitchShifter }: LaunchOptions = {}) {
-    jest.useFakeTimers();
+export async function launchApp(options: LaunchOptions = {}) {
+    const { url = '/', services = createFakeServices(), settings, pitchShifter, window = PHONE_WINDOW } = options;
+    Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } });
     installFakeAppState();
     if (settings) await createSettingsRepository(services.keyValueStorage).saveSettings(settings);
     const runtime = createRuntime(services, pitchShifter);

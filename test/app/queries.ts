@@ -20,3 +20,7 @@ export function listVisibleTicks(): string[] {
 export function getLaneY(noteIndex: number): number {
     return getAnimatedStyle(screen.getByTestId(`lane-${noteIndex}`)).transform[0].translateY;
 }
+
+export function getZoomSpan(): string {
+    return screen.getByTestId('zoom-span').props.children;
+}
