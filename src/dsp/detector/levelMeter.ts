@@ -5,16 +5,17 @@ const HOPS_PER_WINDOW = WINDOW_SIZE / HOP_SIZE;
 const FLOOR_DB = -120;
 const FLOOR_POWER = 10 ** (FLOOR_DB / 10);
 
-export interface LevelMeter {
+interface LevelMeter {
+    /** Takes one hop at any sample rate. */
     appendHop(hop: Float32Array): void;
     /** Returns the newest window's level in dBFS, without its DC offset. A window with a non-finite sample counts as silence. */
     getRmsDb(): number;
 }
 
-/** Keeps sums per hop, so that each sample is read once and no running total can accumulate an error or a NaN. */
+/** Keeps means per hop, so that each sample is read once and no running total can accumulate an error or a NaN. */
 export function createLevelMeter(): LevelMeter {
-    const hopSums = new Float64Array(HOPS_PER_WINDOW);
-    const hopEnergies = new Float64Array(HOPS_PER_WINDOW);
+    const hopMeans = new Float64Array(HOPS_PER_WINDOW);
+    const hopMeanSquares = new Float64Array(HOPS_PER_WINDOW);
     let oldestIndex = 0;
 
     function appendHop(hop: Float32Array): void {
@@ -26,8 +27,8 @@ export function createLevelMeter(): LevelMeter {
             sum += sample;
             energy += sample * sample;
         }
-        hopSums[oldestIndex] = sum;
-        hopEnergies[oldestIndex] = energy;
+        hopMeans[oldestIndex] = sum / sampleCount;
+        hopMeanSquares[oldestIndex] = energy / sampleCount;
         oldestIndex = (oldestIndex + 1) % HOPS_PER_WINDOW;
     }
 
@@ -35,8 +36,8 @@ export function createLevelMeter(): LevelMeter {
         let mean = 0;
         let meanSquare = 0;
         for (let index = 0; index < HOPS_PER_WINDOW; index++) {
-            mean += hopSums[index] / WINDOW_SIZE;
-            meanSquare += hopEnergies[index] / WINDOW_SIZE;
+            mean += hopMeans[index] / HOPS_PER_WINDOW;
+            meanSquare += hopMeanSquares[index] / HOPS_PER_WINDOW;
         }
         const power = meanSquare - mean * mean;
         return power > FLOOR_POWER ? 10 * Math.log10(power) : FLOOR_DB;

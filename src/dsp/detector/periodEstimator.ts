@@ -1,44 +1,59 @@
 import { measureAperiodicity } from './aperiodicity';
-import { createCoarseSearch } from './coarseSearch';
+import { findCoarsePeriod, type LagBand } from './coarseSearch';
+import { getPreferenceMargin, isShorterPeriodPreferred } from './periodPreference';
 import { refinePeriod } from './refinement';
 import type { SignalPyramid } from './signalPyramid';
 
-const DIVISORS = [2, 3, 5];
+/** At the half rate: 459 Hz to 11 kHz. Each block holds at least one period. */
+const SHORT_BAND: LagBand = { minimumLag: 2, maximumLag: 48, blockLength: 48 };
+/** At the eighth rate: 38 to 501 Hz. The two blocks meet, because a low note's energy can lie in one pulse per period. */
+const LONG_BAND: LagBand = { minimumLag: 11, maximumLag: 144, blockLength: 64 };
+const MINIMUM_MEASURABLE_PERIOD = 4;
+const MAXIMUM_DIVISOR = 8;
 
-export interface PeriodEstimate {
+interface PeriodEstimate {
+    /** In full-rate samples. */
     period: number;
     aperiodicity: number;
 }
 
-const NO_ESTIMATE: PeriodEstimate = { period: 0, aperiodicity: Infinity };
+function measureCandidate(fullRate: Float32Array, period: number): PeriodEstimate {
+    return { period, aperiodicity: measureAperiodicity(fullRate, period) };
+}
 
-export function createPeriodEstimator(pyramid: SignalPyramid): (minimumPeriod: number) => PeriodEstimate {
-    const findShortPeriod = createCoarseSearch(pyramid.halfRate, 2, 49);
-    const findLongPeriod = createCoarseSearch(pyramid.eighthRate, 11, 144);
+function searchBand(fullRate: Float32Array, bandSamples: Float32Array, band: LagBand): PeriodEstimate | null {
+    const coarsePeriod = findCoarsePeriod(bandSamples, band);
+    return coarsePeriod === null ? null : measureCandidate(fullRate, refinePeriod(fullRate, coarsePeriod));
+}
 
-    function measureCandidate(coarsePeriod: number | null): PeriodEstimate {
-        if (coarsePeriod === null) return NO_ESTIMATE;
-        const period = refinePeriod(pyramid, coarsePeriod);
-        return { period, aperiodicity: measureAperiodicity(pyramid.fullRate, period) };
+function isPreferred(shorter: PeriodEstimate, longerAperiodicity: number): boolean {
+    return isShorterPeriodPreferred(shorter.aperiodicity, longerAperiodicity, getPreferenceMargin(shorter.period));
+}
+
+function searchBands({ fullRate, halfRate, eighthRate }: SignalPyramid): PeriodEstimate | null {
+    const shorter = searchBand(fullRate, halfRate, SHORT_BAND);
+    // Skips the long band when not even a perfectly periodic candidate from it would win.
+    if (shorter && isPreferred(shorter, 0)) return shorter;
+    const longer = searchBand(fullRate, eighthRate, LONG_BAND);
+    if (!shorter || !longer) return shorter ?? longer;
+    return isPreferred(shorter, longer.aperiodicity) ? shorter : longer;
+}
+
+/** A coarse search sees only low frequencies, where hum or a resonating string can favour a multiple of the period. */
+function correctSubharmonic(fullRate: Float32Array, estimate: PeriodEstimate): PeriodEstimate {
+    const largestDivisor = Math.min(MAXIMUM_DIVISOR, Math.floor(estimate.period / MINIMUM_MEASURABLE_PERIOD));
+    for (let divisor = largestDivisor; divisor >= 2; divisor--) {
+        const candidate = measureCandidate(fullRate, estimate.period / divisor);
+        if (isPreferred(candidate, estimate.aperiodicity)) return candidate;
     }
+    return estimate;
+}
 
-    return (minimumPeriod) => {
-        const isPreferred = (shorter: PeriodEstimate, longer: PeriodEstimate): boolean =>
-            shorter.aperiodicity <= 1.5 * longer.aperiodicity + (shorter.period < minimumPeriod ? 0.1 : 0.03);
-        let best = measureCandidate(findShortPeriod());
-        if (best.aperiodicity > 0.03) {
-            const long = measureCandidate(findLongPeriod());
-            if (!isPreferred(best, long)) best = long;
-        }
-        if (best === NO_ESTIMATE) return best;
-        for (const divisor of DIVISORS) {
-            while (best.period >= minimumPeriod) {
-                const period = best.period / divisor;
-                const divided = { period, aperiodicity: measureAperiodicity(pyramid.fullRate, period) };
-                if (!isPreferred(divided, best)) break;
-                best = divided;
-            }
-        }
-        return best;
-    };
+/**
+ * Returns the fundamental period of the pyramid's window, or null when it has none. The search is not limited to the detection
+ * range, because it would then report a note above the range an octave low.
+ */
+export function estimatePeriod(pyramid: SignalPyramid): PeriodEstimate | null {
+    const estimate = searchBands(pyramid);
+    return estimate && correctSubharmonic(pyramid.fullRate, estimate);
 }

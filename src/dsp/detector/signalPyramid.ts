@@ -1,48 +1,58 @@
-import { createSignalWindow, type SignalWindow } from './signalWindow';
+import { HOP_SIZE, WINDOW_SIZE } from '../frames';
 
-/** The newest window at four sample rates. */
+/** The newest window, oldest sample first, low-pass filtered at three sample rates. The arrays are updated in place. */
 export interface SignalPyramid {
-    fullRate: SignalWindow;
-    halfRate: SignalWindow;
-    quarterRate: SignalWindow;
-    eighthRate: SignalWindow;
+    /** 6 dB down at 9 kHz. */
+    fullRate: Float32Array;
+    /** 6 dB down at 4 kHz. */
+    halfRate: Float32Array;
+    /** 6 dB down at 1 kHz. */
+    eighthRate: Float32Array;
     appendHop(hop: Float32Array): void;
 }
 
-/** Low-pass filters the newest hop of `source` with the kernel [1 4 6 4 1] / 16, and appends every second sample to `target`. */
-function appendDecimatedHop(source: SignalWindow, target: SignalWindow): void {
-    target.shiftByHop();
-    const input = source.samples;
-    const output = target.newestHop;
-    const outputCount = output.length;
-    let inputIndex = input.length - 2 * outputCount;
-    let tap0 = input[inputIndex - 3];
-    let tap1 = input[inputIndex - 2];
-    let tap2 = input[inputIndex - 1];
-    for (let outputIndex = 0; outputIndex < outputCount; outputIndex++) {
-        const tap3 = input[inputIndex];
-        const tap4 = input[inputIndex + 1];
-        output[outputIndex] = (tap0 + 4 * (tap1 + tap3) + 6 * tap2 + tap4) / 16;
-        tap0 = tap2;
-        tap1 = tap3;
-        tap2 = tap4;
-        inputIndex += 2;
+interface FilterStage {
+    samples: Float32Array;
+    /** Takes one hop at this stage's rate or a multiple of it, and returns a view of the filtered hop. */
+    appendHop(hop: Float32Array): Float32Array;
+}
+
+/** Creates a window at 1 / `decimation` of the input rate, filtered with the binomial kernel [1 3 3 1] / 8. */
+function createFilterStage(decimation: number): FilterStage {
+    const samples = new Float32Array(WINDOW_SIZE / decimation);
+    const retainedSamples = samples.subarray(HOP_SIZE / decimation);
+    const newestHop = samples.subarray(retainedSamples.length);
+    const delayLine = new Float32Array(3);
+
+    function appendHop(hop: Float32Array): Float32Array {
+        samples.set(retainedSamples);
+        const outputCount = newestHop.length;
+        const stride = hop.length / outputCount;
+        let [tap1, tap2, tap3] = delayLine;
+        for (let index = 0; index < outputCount; index++) {
+            const tap0 = hop[index * stride];
+            newestHop[index] = (tap0 + 3 * (tap1 + tap2) + tap3) / 8;
+            tap3 = tap2;
+            tap2 = tap1;
+            tap1 = tap0;
+        }
+        // A non-finite sample must not reach the next hop.
+        if (Number.isFinite(tap1 + tap2 + tap3)) delayLine.set([tap1, tap2, tap3]);
+        return newestHop;
     }
+
+    return { samples, appendHop };
 }
 
 export function createSignalPyramid(): SignalPyramid {
-    const fullRate = createSignalWindow(1);
-    const halfRate = createSignalWindow(2);
-    const quarterRate = createSignalWindow(4);
-    const eighthRate = createSignalWindow(8);
+    const stages = [1, 2, 4, 8].map(createFilterStage);
+    const [fullRate, halfRate, , eighthRate] = stages.map((stage) => stage.samples);
 
+    /** Each stage's filter is also the next stage's anti-aliasing filter. */
     function appendHop(hop: Float32Array): void {
-        fullRate.shiftByHop();
-        fullRate.newestHop.set(hop);
-        appendDecimatedHop(fullRate, halfRate);
-        appendDecimatedHop(halfRate, quarterRate);
-        appendDecimatedHop(quarterRate, eighthRate);
+        let stageInput = hop;
+        for (const stage of stages) stageInput = stage.appendHop(stageInput);
     }
 
-    return { fullRate, halfRate, quarterRate, eighthRate, appendHop };
+    return { fullRate, halfRate, eighthRate, appendHop };
 }
