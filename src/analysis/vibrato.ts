@@ -3,17 +3,25 @@ import { findTarget, type Tuning } from '../music/tuning';
 /** 197 ms: one cycle of a typical 5 Hz vibrato. */
 export const VIBRATO_WINDOW_FRAMES = 17;
 
-/** A wide vibrato on an out-of-tune note crosses into the next note's range by up to this much, and is still one note. */
-const NOTE_MARGIN_SEMITONES = 0.25;
+/** A wide vibrato on an out-of-tune note crosses into the next note's range, but only this far and for half a cycle. */
+const MAXIMUM_CROSSING_SEMITONES = 0.25;
+const MAXIMUM_CROSSING_FRAMES = 8;
 
 function findNoteEndIndex(pitch: Float32Array, startIndex: number, tuning: Tuning): number {
-    const target = findTarget(pitch[startIndex], tuning);
-    const lowerBound = target.lowerBound - NOTE_MARGIN_SEMITONES;
-    const upperBound = target.upperBound + NOTE_MARGIN_SEMITONES;
+    const { lowerBound, upperBound } = findTarget(pitch[startIndex], tuning);
     const frameCount = pitch.length;
+    let lastInsideIndex = startIndex;
     for (let index = startIndex + 1; index < frameCount; index++) {
         const framePitch = pitch[index];
-        if (framePitch === 0 || framePitch < lowerBound || framePitch > upperBound) return index;
+        if (framePitch === 0) return index;
+        if (framePitch > lowerBound && framePitch <= upperBound) {
+            lastInsideIndex = index;
+            continue;
+        }
+        const crossingSemitones = Math.max(lowerBound - framePitch, framePitch - upperBound);
+        if (crossingSemitones > MAXIMUM_CROSSING_SEMITONES || index - lastInsideIndex > MAXIMUM_CROSSING_FRAMES) {
+            return lastInsideIndex + 1;
+        }
     }
     return frameCount;
 }

@@ -70,6 +70,12 @@ describe('vibrato', () => {
         expect([cents[29], cents[31]]).toEqual([expect.closeTo(20, 2), expect.closeTo(-10, 2)]);
     });
 
+    it('separates a slurred semitone between two flat notes', () => {
+        const { cents } = createGradedFrames([...holdPitch(68.7, 30), ...holdPitch(69.7, 30)], { allowVibrato: true });
+
+        expect([...cents]).toEqual(new Array(60).fill(expect.closeTo(-30, 2)));
+    });
+
     it('grades a slice of the live history as it grades the whole take', () => {
         const takeFrames = createGradedFrames(centredVibrato, { allowVibrato: true });
         const history = createFrameHistory();
