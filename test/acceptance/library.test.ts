@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { advanceTime, pressButton, pressControl, typeText } from '../app/interactions';
+import { pressButton, pressControl, typeText } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { launchWithTake } from '../app/takes';
 import { listTakeFiles } from '../fixtures/takeStorage';
@@ -21,7 +21,6 @@ describe('acceptance check 7, rename and delete', () => {
         await pressControl('menuitem', 'Rename');
         typeText('Name', 'Scale warmup');
         await pressButton('Save');
-        await advanceTime(500);
 
         expect(screen.getByText('Scale warmup')).toBeOnTheScreen();
         expect(screen.queryByText('Take 1')).toBeNull();

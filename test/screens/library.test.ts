@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
-import { advanceTime, getControl, pressButton, pressControl, triggerEvent, typeText } from '../app/interactions';
+import { getControl, pressButton, pressControl, triggerEvent, typeText } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { beginTake, saveTake } from '../app/takes';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -27,7 +27,6 @@ async function launchLibrary() {
 async function renameFirstTake(text) {
     await pressButton('Actions for Take 1');
     await pressControl('menuitem', 'Rename');
-    await advanceTime(500);
     typeText('Name', text);
     await pressButton('Save');
 }

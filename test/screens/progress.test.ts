@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { advanceTime, pressButton, pressControl } from '../app/interactions';
+import { pressButton, pressControl } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { saveTake } from '../app/takes';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -88,7 +88,6 @@ it('follows a delete', async () => {
     await pressButton('Actions for Take 2');
     await pressControl('menuitem', 'Delete');
     await pressButton('Delete');
-    await advanceTime(500);
 
     await pressControl('tab', 'Progress');
 

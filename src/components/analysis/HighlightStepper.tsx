@@ -24,7 +24,7 @@ export function HighlightStepper({ highlight, settings }: { highlight: NoteHighl
                 disabled={isEmpty}
                 onPress={() => stepBy(-1)}
             />
-            <ChartText variant="label" color="onPrimary" aria-live="polite">
+            <ChartText variant="label" color="onPrimary" accessibilityLiveRegion="polite">
                 {noteName} · {isEmpty ? 'none' : `${currentIndex + 1} of ${segments.length}`}
             </ChartText>
             <IconButton

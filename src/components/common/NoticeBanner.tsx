@@ -18,7 +18,7 @@ export function NoticeBanner({ icon, message, action }: NoticeBannerProps): Reac
     return (
         <View style={styles.banner}>
             <AppIcon name={icon} size={20} />
-            <AppText role="alert" aria-live="polite" variant="caption" style={styles.message}>
+            <AppText role="alert" accessibilityLiveRegion="polite" variant="caption" style={styles.message}>
                 {message}
             </AppText>
             {action && <TextButton {...action} />}

@@ -30,7 +30,12 @@ export function Stepper({
     const decreaseProps = useRepeatingPress(() => onChange(roundToStep(value - range.step, range.step)), value <= range.minimum);
     const increaseProps = useRepeatingPress(() => onChange(roundToStep(value + range.step, range.step)), value >= range.maximum);
     const text = (
-        <AppText variant={valueVariant} aria-live="polite" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.bar} style={styles.value}>
+        <AppText
+            variant={valueVariant}
+            accessibilityLiveRegion="polite"
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.bar}
+            style={styles.value}
+        >
             {valueText}
         </AppText>
     );

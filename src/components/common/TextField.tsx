@@ -32,7 +32,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
             <AppText
                 variant="caption"
                 color={errorMessage === null ? 'textMuted' : 'error'}
-                aria-live={errorMessage === null ? 'off' : 'polite'}
+                accessibilityLiveRegion={errorMessage === null ? 'none' : 'polite'}
             >
                 {errorMessage ?? hint}
             </AppText>

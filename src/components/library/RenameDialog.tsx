@@ -1,12 +1,18 @@
 import { type ReactElement, useState } from 'react';
+import { Portal } from 'react-native-paper';
 import { useAppDispatch } from '../../state/hooks';
 import { renameTake } from '../../state/takes/takeThunks';
 import type { Take } from '../../storage/take';
 import { countNameCharacters, MAXIMUM_NAME_LENGTH, validateTakeName } from '../../storage/takeName';
-import { AppDialog } from '../common/AppDialog';
+import { DialogFrame } from '../common/DialogFrame';
 import { TextField } from '../common/TextField';
 
-export function RenameDialog({ take, onDismiss }: { take: Take; onDismiss: () => void }): ReactElement {
+interface RenameDialogProps {
+    take: Take;
+    onDismiss: () => void;
+}
+
+function RenameForm({ take, onDismiss }: RenameDialogProps): ReactElement {
     const dispatch = useAppDispatch();
     const [text, setText] = useState(take.name);
     const [saveError, setSaveError] = useState<string | null>(null);
@@ -20,7 +26,7 @@ export function RenameDialog({ take, onDismiss }: { take: Take; onDismiss: () =>
     }
 
     return (
-        <AppDialog
+        <DialogFrame
             title="Rename take"
             dismissLabel="Cancel"
             onDismiss={onDismiss}
@@ -37,6 +43,14 @@ export function RenameDialog({ take, onDismiss }: { take: Take; onDismiss: () =>
                 onChangeText={setText}
                 onSubmitEditing={saveName}
             />
-        </AppDialog>
+        </DialogFrame>
+    );
+}
+
+export function RenameDialog(props: RenameDialogProps): ReactElement {
+    return (
+        <Portal>
+            <RenameForm {...props} />
+        </Portal>
     );
 }

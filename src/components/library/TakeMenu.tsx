@@ -19,21 +19,20 @@ export function TakeMenu({ take, onRename, onDelete }: TakeActionProps): ReactEl
         action(take);
     }
 
+    const button = (
+        <IconButton
+            icon="dots-vertical"
+            label={`Actions for ${take.name}`}
+            color="textMuted"
+            aria-expanded={isOpen}
+            onPress={() => setIsOpen(true)}
+        />
+    );
+    // A closed Menu still runs an animation and listens to the keyboard, which is too much for each row of a long list.
+    if (!isOpen) return button;
+
     return (
-        <Menu
-            visible={isOpen}
-            onDismiss={() => setIsOpen(false)}
-            contentStyle={styles.menu}
-            anchor={
-                <IconButton
-                    icon="dots-vertical"
-                    label={`Actions for ${take.name}`}
-                    color="textMuted"
-                    aria-expanded={isOpen}
-                    onPress={() => setIsOpen(true)}
-                />
-            }
-        >
+        <Menu visible anchor={button} onDismiss={() => setIsOpen(false)} contentStyle={styles.menu}>
             <Menu.Item
                 leadingIcon="pencil-outline"
                 title="Rename"

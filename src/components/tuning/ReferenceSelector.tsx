@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { SETTING_RANGES } from '../../storage/settings';
 import { SPACING } from '../../styles/layout';
-import { AppDialog } from '../common/AppDialog';
+import { DialogFrame } from '../common/DialogFrame';
 import { Stepper } from '../common/Stepper';
 import { TextField } from '../common/TextField';
 import { parseFrequencyInput } from '../formatting/numberInput';
@@ -16,7 +17,7 @@ const RANGE_TEXT = `${RANGE.minimum} to ${RANGE.maximum} Hz`;
 /** Baroque, Classical, standard and common orchestral pitch. */
 const PRESETS_HZ = [415, 430, 440, 442];
 
-export function ReferenceSelector({ settings, onChange, onDismiss }: SelectorProps): ReactElement {
+function ReferenceForm({ settings, onChange, onDismiss }: SelectorProps): ReactElement {
     // Typed text applies on submit, so that "4" on the way to "442" is not an error.
     const [typedText, setTypedText] = useState<string | null>(null);
     const [isInvalid, setIsInvalid] = useState(false);
@@ -39,7 +40,7 @@ export function ReferenceSelector({ settings, onChange, onDismiss }: SelectorPro
     }
 
     return (
-        <AppDialog
+        <DialogFrame
             title="A reference"
             dismissLabel={typedText === null ? 'Done' : 'Cancel'}
             onDismiss={onDismiss}
@@ -74,7 +75,15 @@ export function ReferenceSelector({ settings, onChange, onDismiss }: SelectorPro
                     />
                 ))}
             </View>
-        </AppDialog>
+        </DialogFrame>
+    );
+}
+
+export function ReferenceSelector(props: SelectorProps): ReactElement {
+    return (
+        <Portal>
+            <ReferenceForm {...props} />
+        </Portal>
     );
 }
 
