@@ -26,6 +26,19 @@ const anyPackage = { regex: '^[^.]', message: 'analysis, dsp and music are pure:
 
 const colorLiteral = { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a theme token.' };
 
+const HERMES_MESSAGE = 'Hermes does not have it.';
+const MISSING_GLOBALS = ['Atomics', 'crypto', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer', 'WebAssembly'];
+const MISSING_PROPERTIES = [
+    'fromAsync',
+    'groupBy',
+    'toSorted',
+    'transfer',
+    'ListFormat',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+];
+
 module.exports = defineConfig([
     { ignores: ['**/.expo', 'android', 'ios', 'dist', 'coverage', '**/expo-env.d.ts'] },
     expoConfig,
@@ -50,6 +63,14 @@ module.exports = defineConfig([
         files: ['app/**', 'src/**'],
         ignores: ['src/services/device/**', ...TEST_FILES],
         rules: { 'no-restricted-imports': ['error', { patterns: [deviceLibraries] }] },
+    },
+    {
+        files: ['app/**', 'src/**'],
+        ignores: TEST_FILES,
+        rules: {
+            'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }))],
+            'no-restricted-properties': ['error', ...MISSING_PROPERTIES.map((property) => ({ property, message: HERMES_MESSAGE }))],
+        },
     },
     {
         files: PURE_LAYER_FILES,
