@@ -1,8 +1,7 @@
 import path from 'node:path';
-import { type Browser, type BrowserContext, type Page, test } from '@playwright/test';
+import { type Browser, type CDPSession, type Page, test } from '@playwright/test';
 import { THEME_IDS } from '../../src/storage/settings';
 import { SETTINGS_KEY } from '../../src/storage/settingsRepository';
-import { getTab } from '../support/locators';
 import { APP_STATES } from './appStates';
 import { LIBRARY_STATES } from './libraryStates';
 import { LIVE_STATES } from './liveStates';
@@ -17,35 +16,28 @@ const DEVICES = [
     { width: 768, height: 1024, insets: {}, themes: ['T1'] },
 ];
 
-/** The files of `samples` are in the context's IndexedDB, and `storedItems` is a copy of its take records. */
-interface SampleStorage {
-    context: BrowserContext;
-    storedItems: Record<string, string>;
+interface BrowserTab {
+    page: Page;
+    session: CDPSession;
+    /** The samples' take records, which each state starts from. Their files are in IndexedDB. */
+    initialItems: Record<string, string>;
 }
 
-const storageBySamples = new Map<string, SampleStorage>();
+const sharedTabsBySamples = new Map<string | undefined, BrowserTab>();
 
-async function createSampleStorage(browser: Browser, samples: string): Promise<SampleStorage> {
-    const context = await browser.newContext();
-    const page = await context.newPage();
-    await page.goto(`/library?samples=${samples}`);
-    await getTab(page, 'Library').waitFor({ timeout: 0 });
-    const storedItems = await page.evaluate(() => ({ ...localStorage }));
-    await page.close();
-    return { context, storedItems };
+async function openTab(browser: Browser, samples?: string): Promise<BrowserTab> {
+    const page = await browser.newPage();
+    await page.goto(samples ? `/library?samples=${samples}` : '/library');
+    await page.getByRole('tablist').waitFor({ timeout: 0 });
+    const session = await page.context().newCDPSession(page);
+    return { page, session, initialItems: await page.evaluate(() => ({ ...localStorage })) };
 }
 
-async function storeItemsOnLoad(page: Page, items: Record<string, string>): Promise<void> {
-    await page.addInitScript((storedItems) => Object.assign(localStorage, storedItems), items);
-}
-
-/** Each worker synthesises `samples` once. Every page starts from the original take records. */
-async function openSamplePage(browser: Browser, samples: string): Promise<Page> {
-    const storage = storageBySamples.get(samples) ?? (await createSampleStorage(browser, samples));
-    storageBySamples.set(samples, storage);
-    const page = await storage.context.newPage();
-    await storeItemsOnLoad(page, storage.storedItems);
-    return page;
+/** A reused tab neither synthesises its samples nor compiles the bundle again. */
+async function getSharedTab(browser: Browser, samples?: string): Promise<BrowserTab> {
+    const tab = sharedTabsBySamples.get(samples) ?? (await openTab(browser, samples));
+    sharedTabsBySamples.set(samples, tab);
+    return tab;
 }
 
 /** Returns when the DOM has not changed for 6 display frames, or after 40 frames of an endless animation. */
@@ -59,18 +51,17 @@ async function waitForAnimations(page: Page): Promise<void> {
     });
 }
 
-// The state is the outer loop, so that a worker's consecutive tests need the same samples.
 for (const [stateName, state] of Object.entries(STATES)) {
     for (const { width, height, insets, themes } of DEVICES) {
         for (const theme of themes) {
             const imageName = `${width}x${height}-${theme}/${stateName}`;
 
             test(imageName, async ({ browser }) => {
-                const page = state.samples ? await openSamplePage(browser, state.samples) : await browser.newPage();
+                const { page, session, initialItems } = await (state.beforeLoad ? openTab : getSharedTab)(browser, state.samples);
+                const items = { ...initialItems, [SETTINGS_KEY]: JSON.stringify({ ...state.settings, theme }) };
+                await page.evaluate((storedItems) => void Object.assign(localStorage, storedItems), items);
                 await page.setViewportSize({ width, height });
-                const session = await page.context().newCDPSession(page);
                 await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-                await storeItemsOnLoad(page, { [SETTINGS_KEY]: JSON.stringify({ ...state.settings, theme }) });
 
                 await state.beforeLoad?.(page);
                 await page.goto(`${state.url}${state.url.includes('?') ? '&' : '?'}panel=hidden`);
@@ -78,7 +69,7 @@ for (const [stateName, state] of Object.entries(STATES)) {
                 if (!state.isClockPaused) await waitForAnimations(page);
 
                 await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${imageName}.png`) });
-                await page.close();
+                if (state.beforeLoad) await page.close();
             });
         }
     }

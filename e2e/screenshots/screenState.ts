@@ -11,6 +11,7 @@ export interface ScreenState {
     settings?: Partial<Settings>;
     /** The state's actions drive the page's timers and animations. */
     isClockPaused?: boolean;
+    /** Installs a clock or a fault. The state then runs in a tab of its own. */
     beforeLoad?: PageAction;
     /** Returns when the state is on screen. */
     afterLoad: PageAction;
