@@ -24,13 +24,13 @@ interface Dip {
     depth: number;
 }
 
-function measureDifference(samples: Float32Array, lag: number, blockLength: number): number {
+/** When the first block alone is too large for a dip, given the `meanDifference` of the shorter lags, it stands for both blocks. */
+function measureDifference(samples: Float32Array, lag: number, blockLength: number, meanDifference: number): number {
     const startIndex = computeEdgeMargin(samples, lag);
+    const firstSum = sumSquaredDifferences(samples, lag, startIndex, startIndex + blockLength, BLOCK_STRIDE);
+    if (firstSum > MAXIMUM_DEPTH * meanDifference) return 2 * firstSum;
     const endIndex = samples.length - startIndex - lag;
-    return (
-        sumSquaredDifferences(samples, lag, startIndex, startIndex + blockLength, BLOCK_STRIDE) +
-        sumSquaredDifferences(samples, lag, endIndex - blockLength, endIndex, BLOCK_STRIDE)
-    );
+    return firstSum + sumSquaredDifferences(samples, lag, endIndex - blockLength, endIndex, BLOCK_STRIDE);
 }
 
 /** `left`, `middle` and `right` are the differences at `lag - 1`, `lag` and `lag + 1`. */
@@ -46,12 +46,13 @@ function findDips(samples: Float32Array, { minimumLag, maximumLag, blockLength }
     const dips: Dip[] = [];
     let cumulativeDifference = 0;
     let left = 0;
-    let middle = measureDifference(samples, 1, blockLength);
+    let middle = measureDifference(samples, 1, blockLength, Infinity);
     for (let lag = 1; lag <= maximumLag; lag++) {
-        const right = measureDifference(samples, lag + 1, blockLength);
         cumulativeDifference += middle;
+        const meanDifference = cumulativeDifference / lag;
+        const right = measureDifference(samples, lag + 1, blockLength, meanDifference);
         if (lag >= minimumLag && middle < left && middle <= right) {
-            const dip = interpolateDip(lag, left, middle, right, cumulativeDifference / lag);
+            const dip = interpolateDip(lag, left, middle, right, meanDifference);
             if (dip.depth <= MAXIMUM_DEPTH) dips.push(dip);
             if (isShorterPeriodPreferred(dip.depth, 0, DEFAULT_MARGIN)) break;
         }
