@@ -10,6 +10,9 @@ const SHORT_BAND: LagBand = { minimumLag: 2, maximumLag: 48, blockLength: 48 };
 const LONG_BAND: LagBand = { minimumLag: 11, maximumLag: 144, blockLength: 64 };
 const MINIMUM_MEASURABLE_PERIOD = 4;
 const MAXIMUM_DIVISOR = 8;
+const MAXIMUM_MULTIPLIER = 5;
+/** Strict, because no coarse search has confirmed the multiple. */
+const HARMONIC_CORRECTION_MARGIN = 0.2;
 
 interface PeriodEstimate {
     /** In full-rate samples. */
@@ -49,11 +52,22 @@ function correctSubharmonic(fullRate: Float32Array, estimate: PeriodEstimate): P
     return estimate;
 }
 
+/** One strong harmonic can dominate what a coarse search sees. Its period then fits the full signal far worse than a multiple. */
+function correctHarmonic(fullRate: Float32Array, estimate: PeriodEstimate): PeriodEstimate {
+    if (estimate.aperiodicity <= HARMONIC_CORRECTION_MARGIN) return estimate;
+    const largestMultiplier = Math.min(MAXIMUM_MULTIPLIER, Math.floor(fullRate.length / 2 / estimate.period));
+    for (let multiplier = 2; multiplier <= largestMultiplier; multiplier++) {
+        const candidate = measureCandidate(fullRate, estimate.period * multiplier);
+        if (!isShorterPeriodPreferred(estimate.aperiodicity, candidate.aperiodicity, HARMONIC_CORRECTION_MARGIN)) return candidate;
+    }
+    return estimate;
+}
+
 /**
  * Returns the fundamental period of the pyramid's window, or null when it has none. The search is not limited to the detection
  * range, because it would then report a note above the range an octave low.
  */
 export function estimatePeriod(pyramid: SignalPyramid): PeriodEstimate | null {
     const estimate = searchBands(pyramid);
-    return estimate && correctSubharmonic(pyramid.fullRate, estimate);
+    return estimate && correctHarmonic(pyramid.fullRate, correctSubharmonic(pyramid.fullRate, estimate));
 }

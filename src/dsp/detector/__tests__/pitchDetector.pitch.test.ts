@@ -69,6 +69,12 @@ describe('octave', () => {
         expect(findLargestErrorCents(freqHz, 250.6)).toBeLessThan(0.5);
     });
 
+    it('reads the fundamental when the third harmonic is the only strong one below 1 kHz', () => {
+        const { freqHz } = detectFrames(createTone(267, 0.5, { harmonics: [0.05, 0.1, 1, 0.1, 0, 0, 0.4, 0.4] }));
+
+        expect(findLargestErrorCents(freqHz, 267)).toBeLessThan(0.5);
+    });
+
     it('reads A5 while an open A2 string resonates 20 dB below it', () => {
         const { freqHz } = detectFrames(mixSamples(createTone(880, 0.5), createTone(110, 0.5, { amplitude: 0.05 })));
 
