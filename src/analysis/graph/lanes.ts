@@ -11,7 +11,7 @@ export interface Lane {
     label: string | null;
 }
 
-const LABEL_SPACING_PX = 17;
+const LABEL_SPACING_PX = 15;
 
 /** Closer lanes merge into a grey area, so only the labelled ones are kept. */
 const LANE_SPACING_PX = 6;

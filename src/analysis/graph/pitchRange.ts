@@ -14,8 +14,11 @@ const LIVE_RADIUS_SEMITONES = 3;
 const TAKE_RADIUS_SEMITONES = 2;
 const MARGIN_SEMITONES = 0.8;
 
-/** On a wide range, the margin grows so that it still holds a label. */
+/** On a wide range, the margin grows so that it keeps its height on screen. */
 const MARGIN_FRACTION = 0.1;
+
+/** Labels and floating controls sit above the highest note. */
+const TOP_MARGIN_RATIO = 2;
 
 /** An edge moves only when it is off by this much, so that vibrato does not shake the graph. */
 const HYSTERESIS_SEMITONES = 0.4;
@@ -59,7 +62,7 @@ function findPitchExtent(reader: FrameReader, startMs: number, endMs: number): (
 function fitAroundPitch(extent: PitchRange, centerPitch: number, radius: number, current: PitchRange): PitchRange {
     const margin = Math.max(MARGIN_SEMITONES, (extent.highPitch - extent.lowPitch) * MARGIN_FRACTION);
     const lowPitch = Math.min(centerPitch - radius, extent.lowPitch - margin);
-    const highPitch = Math.max(centerPitch + radius, extent.highPitch + margin);
+    const highPitch = Math.max(centerPitch + radius, extent.highPitch + margin * TOP_MARGIN_RATIO);
     const largestShift = Math.max(Math.abs(lowPitch - current.lowPitch), Math.abs(highPitch - current.highPitch));
     return largestShift < HYSTERESIS_SEMITONES ? current : { lowPitch, highPitch };
 }

@@ -19,8 +19,8 @@ export interface TracePaths {
 /** Bounds the number of points by the width, whatever the duration. */
 const MAXIMUM_POINTS_PER_PX = 3;
 
-/** A faster change of pitch is a slur. Vibrato reaches about half of this. */
-const SLUR_SEMITONES_PER_FRAME = 0.3;
+/** A larger step between two points is part of a slur. Vibrato moves about 0.13 semitones a frame. */
+const SLUR_STEP_SEMITONES = 0.35;
 
 /** Points that are further apart may have a rest between them, so no slur joins them. */
 const MAXIMUM_SLUR_STRIDE = 4;
@@ -45,8 +45,7 @@ export function buildTracePaths(source: FrameSource, slice: TimeSlice, scale: Pi
     const getY = (framePitch: number): number => Math.round((highPitch - framePitch) * unitsPerSemitone);
     const isDrawn = (index: number): boolean => pitch[index] > 0 && pitch[index] >= lowPitch && pitch[index] <= highPitch;
     const continuesNote = (index: number): boolean =>
-        noteIndex[index] === noteIndex[index - stride] &&
-        Math.abs(pitch[index] - pitch[index - stride]) <= SLUR_SEMITONES_PER_FRAME * stride;
+        noteIndex[index] === noteIndex[index - stride] && Math.abs(pitch[index] - pitch[index - stride]) <= SLUR_STEP_SEMITONES;
 
     function appendRun(firstIndex: number, lastIndex: number): void {
         const targetY = getY(gradedPitch[lastIndex] - cents[lastIndex] / CENTS_PER_SEMITONE);

@@ -16,7 +16,7 @@ import { RenameDialog } from '../library/RenameDialog';
 export function AnalysisHeader({ take }: { take: Take }): ReactElement {
     const { isNarrow } = useWindowClass();
     const [isRenaming, setIsRenaming] = useState(false);
-    const details = `${formatTakeDetails(take)} · ${take.purePct}% pure`;
+    const details = `${formatTakeDetails(take)} · ${take.purePct}%\u00A0pure`;
 
     return (
         <HeaderBar hasBackButton>

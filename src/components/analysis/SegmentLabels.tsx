@@ -21,7 +21,7 @@ const SegmentLabel = memo(function SegmentLabel({
     segment: NoteSegment;
     toleranceCents: number;
 }): ReactElement {
-    const position = usePointStyle((segment.startMs + segment.endMs) / 2, segment.highestPitch);
+    const position = usePointStyle((segment.startMs + segment.endMs) / 2, segment.topPitch);
     return (
         <Animated.View style={[styles.label, position]}>
             <ChartText variant="axisBold" color={GRADE_TEXT_TOKENS[gradeCents(segment.meanCents, toleranceCents)]}>

@@ -3,8 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { GradedFrames } from '../../analysis/gradedFrames';
 import { computeNoteBins } from '../../analysis/histogram';
 import type { NoteFilter } from '../../analysis/noteFilter';
+import { SPACING } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { HistogramTable } from '../histogram/HistogramTable';
+import { NoPitchMessage } from '../histogram/NoPitchMessage';
+import { WeakNotes } from '../histogram/WeakNotes';
 
 /** The histogram beside the graph, on tablets. */
 export function SideHistogram({
@@ -14,14 +17,18 @@ export function SideHistogram({
     frames: GradedFrames;
     onSelect: (filter: NoteFilter) => void;
 }): ReactElement {
+    const { settings } = frames.tuning;
     const noteBins = useMemo(() => computeNoteBins(frames), [frames]);
+    if (noteBins.length === 0) return <NoPitchMessage />;
+
     return (
-        <Card style={styles.card}>
-            <ScrollView>
-                <HistogramTable noteBins={noteBins} grouping="PITCH_CLASS" settings={frames.tuning.settings} onSelect={onSelect} />
-            </ScrollView>
-        </Card>
+        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+            <Card style={styles.table}>
+                <HistogramTable noteBins={noteBins} grouping="PITCH_CLASS" settings={settings} onSelect={onSelect} />
+            </Card>
+            <WeakNotes noteBins={noteBins} settings={settings} onSelect={onSelect} />
+        </ScrollView>
     );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.sm }, table: { flexGrow: 1 } });

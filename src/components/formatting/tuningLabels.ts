@@ -1,3 +1,4 @@
+import { INSTRUMENTS } from '../../music/instruments';
 import { formatKeyName } from '../../music/noteNames';
 import { SCALES } from '../../music/scales';
 import { TEMPERAMENTS } from '../../music/temperaments';
@@ -32,7 +33,9 @@ export function getTuningLabels(settings: TuningSettings): Record<TuningField, s
     return { ...values, tonic: `Key ${values.tonic}`, aRefHz: `A ${settings.aRefHz.toFixed(1)}` };
 }
 
-/** Returns "Just · Key C · Major · A 440.0". */
+/** Returns "Just · Key C · Major · A 440.0", after the instrument if one is chosen. */
 export function describeTuning(settings: TuningSettings): string {
-    return Object.values(getTuningLabels(settings)).join(' · ');
+    const labels = Object.values(getTuningLabels(settings));
+    if (settings.instrument !== 'CONCERT') labels.unshift(INSTRUMENTS[settings.instrument].label);
+    return labels.join(' · ');
 }

@@ -33,6 +33,6 @@ export function PitchGraph({ summary, controls, ...content }: PitchGraphProps): 
 }
 
 const styles = StyleSheet.create({
-    card: { flex: 1, minHeight: 140 },
+    card: { flex: 1, minHeight: 116 },
     controls: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm, pointerEvents: 'box-none' },
 });

@@ -5,20 +5,18 @@ import { sumGradeTotals } from '../../analysis/gradeTotals';
 import { computeNoteBins } from '../../analysis/histogram';
 import type { NoteFilter } from '../../analysis/noteFilter';
 import { createAnalysisHref } from '../../hooks/app/navigation';
-import { INSTRUMENTS } from '../../music/instruments';
 import { SPACING } from '../../styles/layout';
 import type { LoadedTakeProps } from '../analysis/TakeLoader';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { MessageView } from '../common/MessageView';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollColumn } from '../common/ScrollColumn';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { NO_PITCH_MESSAGE } from '../formatting/gradeTotals';
 import { describeTuning } from '../formatting/tuningLabels';
 import { GradeSummary } from './GradeSummary';
 import { type Grouping, HistogramTable } from './HistogramTable';
+import { NoPitchMessage } from './NoPitchMessage';
 import { WeakNotes } from './WeakNotes';
 
 const GROUPING_OPTIONS: { value: Grouping; label: string }[] = [
@@ -35,17 +33,12 @@ export function HistogramScreen({ take, frames }: LoadedTakeProps): ReactElement
     return (
         <Screen header={<ScreenHeader title="Histogram" subtitle={take.name} hasBackButton />}>
             {noteBins.length === 0 ? (
-                <MessageView
-                    icon="music-note-off"
-                    title={NO_PITCH_MESSAGE}
-                    message="Next time, play closer to the phone or raise the microphone sensitivity in Settings."
-                />
+                <NoPitchMessage />
             ) : (
                 <ScrollColumn>
                     <Card style={styles.summary}>
                         <GradeSummary totals={sumGradeTotals(noteBins)} />
                         <AppText variant="caption" color="textMuted">
-                            {settings.instrument !== 'CONCERT' && `${INSTRUMENTS[settings.instrument].label} · `}
                             {describeTuning(settings)}
                         </AppText>
                     </Card>

@@ -50,7 +50,7 @@ export function RecordScreen(): ReactElement {
         if (recording.phase === 'LOW_STORAGE') {
             return (
                 <MessageView
-                    icon="harddisk-remove"
+                    icon="database-alert-outline"
                     title="Not enough space to record"
                     message="Centline needs 50 MB free. Delete some takes and try again."
                 >

@@ -10,7 +10,7 @@ import { buildPureZonePath, DIAL_HEIGHT, DIAL_RADIUS, DIAL_TICKS, GAUGE_WIDTH, g
 /** The outer labels sit slightly inside their ticks, to stay within the gauge's width. */
 const LABELS = [-50, -30, 0, 30, 50].map((cents) => ({
     text: formatCents(cents),
-    ...getDialPoint(cents * 0.95, DIAL_RADIUS + 18),
+    ...getDialPoint(cents * 0.93, DIAL_RADIUS + 19),
 }));
 
 interface GaugeDialProps {

@@ -11,7 +11,7 @@ import { DIAL_RADIUS, FULL_SCALE_CENTS, PIVOT_X, PIVOT_Y, RADIANS_PER_CENT } fro
 
 const NEEDLE_LENGTH = 54;
 const NEEDLE_WIDTH = 5;
-const CENTER_RADIUS = DIAL_RADIUS - 18;
+const CENTER_RADIUS = DIAL_RADIUS - 21;
 const NEEDLE_TIMING = { duration: 160, easing: Easing.out(Easing.quad) };
 
 /** The needle stops at full scale; beyond that, a chevron beside it points outwards. */

@@ -7,11 +7,12 @@ import { Card } from '../common/Card';
 import { OneColumn } from '../common/OneColumn';
 import { TwoColumns } from '../common/TwoColumns';
 import { GAUGE_WIDTH } from './gaugeGeometry';
+import { TargetTable } from './TargetTable';
 import { TunerReadout } from './TunerReadout';
 
 /** The window height at which the gauge has its nominal size. */
-const NOMINAL_WINDOW_HEIGHT = 800;
-const MINIMUM_GAUGE_SCALE = 0.7;
+const NOMINAL_WINDOW_HEIGHT = 840;
+const MINIMUM_GAUGE_SCALE = 0.68;
 
 interface LiveLayoutProps {
     tuningRow: ReactElement;
@@ -35,6 +36,7 @@ export function LiveLayout({ tuningRow, graph, button }: LiveLayoutProps): React
                 <Card style={styles.readoutCard}>
                     <TunerReadout scale={(SIDE_COLUMN_WIDTH - 2 * SPACING.md) / GAUGE_WIDTH} />
                 </Card>
+                <TargetTable />
                 {button}
             </>
         );
@@ -53,6 +55,6 @@ export function LiveLayout({ tuningRow, graph, button }: LiveLayoutProps): React
 }
 
 const styles = StyleSheet.create({
-    readoutCard: { flex: 1, justifyContent: 'center', marginBottom: SPACING.sm, padding: SPACING.md },
+    readoutCard: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
     button: { alignSelf: 'center', minWidth: 200, paddingTop: SPACING.md },
 });
