@@ -28,7 +28,7 @@ async function drawSplashScreen(page: Page): Promise<void> {
     const { image, imageWidth, backgroundColor } = appConfig.plugins?.find(([name]) => name === 'expo-splash-screen')?.[1];
     const imageUrl = `data:image/png;base64,${readFileSync(path.resolve(__dirname, '../..', image), 'base64')}`;
     const background = `${backgroundColor} url(${imageUrl}) center / ${imageWidth}px no-repeat`;
-    await page.setContent(`<body style="margin: 0; height: 100vh; background: ${background}">`);
+    await page.setContent(`<div style="position: fixed; inset: 0; background: ${background}"></div>`);
 }
 
 export const APP_STATES: Record<string, ScreenState> = {

@@ -5,7 +5,7 @@ import { type PageAction, type ScreenState, waitForText } from './screenState';
 
 /** The synthesised sources drop a longer backlog. */
 const CLOCK_JUMP_MS = 1900;
-const ANIMATION_MS = 500;
+const ANIMATION_MS = 1200;
 
 async function pauseClock(page: Page): Promise<void> {
     await page.clock.install({ time: 0 });
