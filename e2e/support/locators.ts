@@ -24,3 +24,9 @@ export function getTakeRow(page: Page, takeName: string): Locator {
 export function getTakeGraph(page: Page): Locator {
     return page.getByRole('img', { name: /^Pitch graph of / });
 }
+
+/** Reads a clock that shows "1:02" or "1:02.5". */
+export async function readClockSec(clock: Locator): Promise<number> {
+    const [minutes, seconds] = (await clock.innerText()).split(':').map(Number);
+    return minutes * 60 + seconds;
+}

@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import { getButton } from '../support/locators';
+import { getButton, readClockSec } from '../support/locators';
 
 /** Fails on any console error or uncaught exception. */
 export const test = baseTest.extend({
@@ -18,20 +18,14 @@ export const test = baseTest.extend({
     },
 });
 
-/** Converts "1:02" or "1:02.5" to seconds. */
-function parseClock(text: string): number {
-    const [minutes, seconds] = text.split(':').map(Number);
-    return minutes * 60 + seconds;
-}
-
 /** Presses Record, and returns while the recording is running and holds at least `minimumSec` of audio. */
 export async function startRecording(page: Page, minimumSec: number): Promise<void> {
     await getButton(page, 'Record').tap();
-    await expect.poll(async () => parseClock(await page.getByRole('timer').innerText())).toBeGreaterThanOrEqual(minimumSec);
+    await expect.poll(() => readClockSec(page.getByRole('timer'))).toBeGreaterThanOrEqual(minimumSec);
 }
 
-export async function readPlayheadSec(page: Page): Promise<number> {
-    return parseClock(await page.getByTestId('playback-clock').innerText());
+export function readPlayheadSec(page: Page): Promise<number> {
+    return readClockSec(page.getByTestId('playback-clock'));
 }
 
 export async function expectPlayheadToPass(page: Page, positionSec: number): Promise<void> {
