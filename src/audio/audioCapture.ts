@@ -138,7 +138,7 @@ export function createAudioCapture({
         }
     }
 
-    function acquire(): () => void {
+    function addHolder(): () => void {
         const holder = Symbol('holder');
         holders.add(holder);
         clearTimeout(releaseTimer);
@@ -156,7 +156,7 @@ export function createAudioCapture({
         await openStream();
     }
 
-    function restart(): void {
+    function restartStream(): void {
         closeStream('USER', 'IDLE');
         void openStream();
     }
@@ -167,11 +167,11 @@ export function createAudioCapture({
 
     return {
         ...detectedStream,
-        acquire,
+        acquire: addHolder,
         getStatus: () => status,
         onStatusChange: statusEmitter.subscribe,
         onStreamEnd: streamEndEmitter.subscribe,
         requestAccess,
-        restart,
+        restart: restartStream,
     };
 }

@@ -45,7 +45,7 @@ export function createFrameHistory(): FrameHistory {
         writeFrames(retainedFrames, startIndex);
     }
 
-    function append(frames: MeasuredFrames): void {
+    function appendFrames(frames: MeasuredFrames): void {
         const frameCount = frames.freqHz.length;
         if (endIndex - startIndex + frameCount > freqHz.length) {
             reallocateArrays(frameCount);
@@ -54,5 +54,5 @@ export function createFrameHistory(): FrameHistory {
         endIndex += frameCount;
     }
 
-    return { append, getStartIndex: () => startIndex, getEndIndex: () => endIndex, readFrames };
+    return { append: appendFrames, getStartIndex: () => startIndex, getEndIndex: () => endIndex, readFrames };
 }

@@ -36,7 +36,7 @@ export function createRetuner({ pitchShifter, fileStorage }: RetunerDependencies
         return cache.getFileSize(path) === null ? null : cache.getFileUri(path);
     }
 
-    function deleteRetunedFiles(): void {
+    function clearRetunedDirectory(): void {
         for (const fileName of cache.listFileNames(RETUNED_DIRECTORY)) cache.deleteFile(`${RETUNED_DIRECTORY}/${fileName}`);
     }
 
@@ -90,7 +90,7 @@ export function createRetuner({ pitchShifter, fileStorage }: RetunerDependencies
             abortActiveRender?.('superseded by a later render');
             const existingUri = findUri(getRetunedPath(take.id, frames.tuning.settings));
             if (existingUri !== null) return existingUri;
-            deleteRetunedFiles();
+            clearRetunedDirectory();
             assertFreeSpace(take);
             return cache.getFileUri(await renderWithTimeout(take, frames, options));
         },

@@ -15,27 +15,27 @@ export function createWatchdog(timeoutMs: number, onTimeout: () => void): Watchd
     let timer: ReturnType<typeof setInterval> | undefined;
     let tickCount = 0;
 
-    function reset(): void {
+    function resetTimer(): void {
         tickCount = 0;
     }
 
-    function stop(): void {
+    function stopTimer(): void {
         clearInterval(timer);
     }
 
     function countTick(): void {
         tickCount++;
         if (tickCount * TICK_INTERVAL_MS >= timeoutMs) {
-            stop();
+            stopTimer();
             onTimeout();
         }
     }
 
-    function start(): void {
-        stop();
-        reset();
+    function startTimer(): void {
+        stopTimer();
+        resetTimer();
         timer = setInterval(countTick, TICK_INTERVAL_MS);
     }
 
-    return { start, reset, stop };
+    return { start: startTimer, reset: resetTimer, stop: stopTimer };
 }

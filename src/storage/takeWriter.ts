@@ -25,7 +25,7 @@ function openTakeWriter(context: TakeContext, take: Take): TakeWriter {
     const frameWriter = runOrClose(wavWriter, () => openFrameWriter(fileStorage.documents, getFramesPath(take.id)));
     let sampleCount = 0;
 
-    function append(samples: Float32Array, frames: MeasuredFrames): void {
+    function appendChunk(samples: Float32Array, frames: MeasuredFrames): void {
         // The audio goes first, because the frames can be detected from it again.
         wavWriter.appendSamples(samples);
         sampleCount += samples.length;
@@ -37,7 +37,7 @@ function openTakeWriter(context: TakeContext, take: Take): TakeWriter {
         ignoreWriteFailure(() => frameWriter.close());
     }
 
-    async function finish(): Promise<Take> {
+    async function finishTake(): Promise<Take> {
         closeFiles();
         const ungradedTake: Take = { ...take, durationMs: computeTakeDurationMs(sampleCount), status: 'SAVED' };
         // If the frames cannot be read back, recovery grades the take at the next launch.
@@ -48,12 +48,12 @@ function openTakeWriter(context: TakeContext, take: Take): TakeWriter {
         return savedTake;
     }
 
-    function discard(): Promise<void> {
+    function discardOpenTake(): Promise<void> {
         closeFiles();
         return discardTake(context, take.id);
     }
 
-    return { take, append, finish, discard };
+    return { take, append: appendChunk, finish: finishTake, discard: discardOpenTake };
 }
 
 async function discardTake(context: TakeContext, takeId: string): Promise<void> {

@@ -16,7 +16,7 @@ export function createDeviceAudioPlayer(session: AudioSession): AudioPlayer {
     };
     let filePlayer: FilePlayer | null = null;
 
-    async function play(uri: string, positionMs: number): Promise<void> {
+    async function playFile(uri: string, positionMs: number): Promise<void> {
         try {
             await session.activate(owner);
             if (filePlayer?.uri !== uri) disposeFilePlayer();
@@ -25,20 +25,20 @@ export function createDeviceAudioPlayer(session: AudioSession): AudioPlayer {
             if (AppState.currentState === 'background') throw new Error(`Cannot play ${uri} while AppState is background`);
             filePlayer.play();
         } catch (error) {
-            await release();
+            await releasePlayer();
             throw error;
         }
     }
 
     function handleEvent(event: PlaybackEvent): void {
-        if (event.type === 'INTERRUPTED' || event.type === 'FAILED') void session.enqueueTask(release);
+        if (event.type === 'INTERRUPTED' || event.type === 'FAILED') void session.enqueueTask(releasePlayer);
         eventEmitter.emit(event);
     }
 
     async function interruptPlayback(): Promise<void> {
         if (!filePlayer) return;
         eventEmitter.emit({ type: 'INTERRUPTED' });
-        await release();
+        await releasePlayer();
     }
 
     function disposeFilePlayer(): void {
@@ -46,7 +46,7 @@ export function createDeviceAudioPlayer(session: AudioSession): AudioPlayer {
         filePlayer = null;
     }
 
-    async function release(): Promise<void> {
+    async function releasePlayer(): Promise<void> {
         disposeFilePlayer();
         await session.deactivate(owner);
     }
@@ -56,9 +56,9 @@ export function createDeviceAudioPlayer(session: AudioSession): AudioPlayer {
     });
 
     return {
-        play: (uri, positionMs) => session.enqueueTask(() => play(uri, positionMs)),
+        play: (uri, positionMs) => session.enqueueTask(() => playFile(uri, positionMs)),
         pause: () => session.enqueueTask(async () => filePlayer?.pause()),
-        release: () => session.enqueueTask(release),
+        release: () => session.enqueueTask(releasePlayer),
         onEvent: eventEmitter.subscribe,
     };
 }

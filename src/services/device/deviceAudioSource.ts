@@ -92,7 +92,7 @@ export function createDeviceAudioSource(session: AudioSession): AudioSource {
         await session.deactivate(owner);
     }
 
-    async function start(): Promise<AudioStartResult> {
+    async function startCapture(): Promise<AudioStartResult> {
         if (activeRoute) return 'STARTED';
         const result = await startRecorder().catch(() => 'FAILED' as const);
         if (result !== 'STARTED') await releaseSession();
@@ -116,7 +116,7 @@ export function createDeviceAudioSource(session: AudioSession): AudioSource {
     );
 
     return {
-        start: () => session.enqueueTask(start),
+        start: () => session.enqueueTask(startCapture),
         stop: () => session.enqueueTask(stopRecorder),
         onBuffer: bufferEmitter.subscribe,
         onInterruption: interruptionEmitter.subscribe,

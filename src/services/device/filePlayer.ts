@@ -26,17 +26,17 @@ export function createFilePlayer(uri: string, emitEvent: (event: PlaybackEvent) 
 
     function waitUntilLoaded(): Promise<void> {
         return new Promise((resolve, reject) => {
-            const timer = setTimeout(() => settle(`not loaded after ${LOAD_TIMEOUT_MS} ms`), LOAD_TIMEOUT_MS);
+            const timer = setTimeout(() => settleLoad(`not loaded after ${LOAD_TIMEOUT_MS} ms`), LOAD_TIMEOUT_MS);
             const loadSubscription = player.addListener('playbackStatusUpdate', ({ error, isLoaded }) => {
-                if (error || isLoaded) settle(error);
+                if (error || isLoaded) settleLoad(error);
             });
-            function settle(error: string | null): void {
+            function settleLoad(error: string | null): void {
                 clearTimeout(timer);
                 loadSubscription.remove();
                 if (error) reject(new Error(`Cannot load ${uri}: ${error}`));
                 else resolve();
             }
-            if (player.isLoaded) settle(null);
+            if (player.isLoaded) settleLoad(null);
         });
     }
 
@@ -66,7 +66,7 @@ export function createFilePlayer(uri: string, emitEvent: (event: PlaybackEvent) 
         emitEvent({ type });
     }
 
-    function pause(): void {
+    function pausePlayer(): void {
         state = 'PAUSED';
         player.pause();
     }
@@ -75,7 +75,7 @@ export function createFilePlayer(uri: string, emitEvent: (event: PlaybackEvent) 
         uri,
         seekTo: async (positionMs) => {
             if (state === 'LOADING') await waitUntilLoaded();
-            pause();
+            pausePlayer();
             // iOS seeks with unlimited tolerance by default.
             await player.seekTo(positionMs / 1000, 0, 0);
         },
@@ -83,7 +83,7 @@ export function createFilePlayer(uri: string, emitEvent: (event: PlaybackEvent) 
             state = 'STARTING';
             player.play();
         },
-        pause,
+        pause: pausePlayer,
         dispose: () => {
             subscription.remove();
             player.pause();
