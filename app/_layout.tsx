@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppThemeProvider } from '../src/components/app/AppThemeProvider';
 import { ConfirmationProvider } from '../src/components/app/ConfirmationProvider';
+import { DialogBackground } from '../src/components/app/DialogBackground';
 import { SnackbarProvider } from '../src/components/app/SnackbarProvider';
 import { useAppStartup } from '../src/hooks/app/useAppStartup';
 import { useOrientationLock } from '../src/hooks/app/useOrientationLock';
@@ -28,16 +29,18 @@ export default function RootLayout(): ReactElement | null {
             <AppThemeProvider>
                 <SnackbarProvider>
                     <ConfirmationProvider>
-                        <Stack
-                            screenOptions={{
-                                headerShown: false,
-                                fullScreenGestureEnabled: false,
-                                animation: isMotionReduced ? 'fade' : 'default',
-                            }}
-                        >
-                            <Stack.Screen name="(tabs)" />
-                            <Stack.Screen name="record" options={{ animation: 'fade', gestureEnabled: false }} />
-                        </Stack>
+                        <DialogBackground>
+                            <Stack
+                                screenOptions={{
+                                    headerShown: false,
+                                    fullScreenGestureEnabled: false,
+                                    animation: isMotionReduced ? 'fade' : 'default',
+                                }}
+                            >
+                                <Stack.Screen name="(tabs)" />
+                                <Stack.Screen name="record" options={{ animation: 'fade', gestureEnabled: false }} />
+                            </Stack>
+                        </DialogBackground>
                     </ConfirmationProvider>
                 </SnackbarProvider>
             </AppThemeProvider>

@@ -12,7 +12,8 @@ export interface DailyScore {
     purePct: number;
 }
 
-function getDayStartMs(date: Date, dayOffset: number = 0): number {
+/** Returns the local midnight that starts the day `dayOffset` days after `date`. */
+export function getDayStartMs(date: Date, dayOffset: number = 0): number {
     return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset).getTime();
 }
 

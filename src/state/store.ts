@@ -1,9 +1,10 @@
 import { combineSlices, configureStore, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { dialogsSlice } from './dialogs/dialogsSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { createTakeChangeAction, takesSlice } from './takes/takesSlice';
 import type { Repositories } from './thunks';
 
-const rootReducer = combineSlices(settingsSlice, takesSlice);
+const rootReducer = combineSlices(dialogsSlice, settingsSlice, takesSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Repositories, UnknownAction>;

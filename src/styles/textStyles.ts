@@ -18,8 +18,8 @@ export type TextVariant =
     | 'axis'
     | 'axisBold';
 
-/** Limits on the system font scale. Chart text shares a fixed area with its drawing, and bar text with its screen. */
-export const MAXIMUM_FONT_SCALE = { content: 2, bar: 1.4, chart: 1.2 };
+/** Limits on the system font scale. Text in bars and buttons takes its height from the content, so it grows less. */
+export const MAXIMUM_FONT_SCALE = { content: 2, bar: 1.4, compact: 1.2 };
 
 export function createTextStyles({ regular, bold }: Typeface): Record<TextVariant, TextStyle> {
     return {

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { pressButton, pressControl, typeText } from '../app/interactions';
+import { openTab, pressButton, pressControl, typeText } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { launchWithTake } from '../app/takes';
 import { listTakeFiles } from '../fixtures/takeStorage';
@@ -8,7 +8,7 @@ import { createTone } from '../signals';
 it('acceptance check 1, empty library: a fresh install has no takes', async () => {
     await launchApp();
 
-    await pressControl('tab', 'Library');
+    await openTab('Library');
 
     expect(screen.getByText('No takes yet — press Record')).toBeOnTheScreen();
 });

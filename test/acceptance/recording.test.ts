@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { AUDIO_DIRECTORY } from '../../src/storage/takePaths';
-import { advanceTime, pressButton, pressControl } from '../app/interactions';
+import { advanceTime, openTab, pressButton, pressControl } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createSilence, createTone } from '../signals';
@@ -9,7 +9,7 @@ it('acceptance check 6, silence timeout: recording stops 3 s after the last soun
     const app = await launchApp({ url: '/settings' });
     await pressButton('Decrease Silence length');
     await pressButton('Decrease Silence length');
-    await pressControl('tab', 'Tuner');
+    await openTab('Tuner');
     await pressButton('Record');
 
     await app.playSamples(createTone(440, 1));
@@ -53,7 +53,7 @@ describe('acceptance check 11, volume graph toggle', () => {
     it('hides the strip in both when it is turned off', async () => {
         const app = await launchApp({ url: '/settings' });
         await pressControl('switch', 'Volume graph');
-        await pressControl('tab', 'Tuner');
+        await openTab('Tuner');
 
         expect(await countStripsInRecordAndAnalysis(app)).toEqual([0, 0]);
     });

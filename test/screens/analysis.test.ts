@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import {
     advanceTime,
+    holdButton,
     panGraph,
     performGesture,
     pinchGraph,
@@ -131,7 +132,7 @@ describe('re-grading', () => {
         expect(screen.queryAllByTestId('trace-FLAT')).toEqual([]);
     });
 
-    it('saves the tuning and purePct for the take alone', async () => {
+    it('saves the tuning and purePct beside the snapshot', async () => {
         const { services } = await launchRegradedToJust();
         screen.unmount();
 
@@ -140,6 +141,11 @@ describe('re-grading', () => {
         expect(app.getTakes()).toMatchObject([
             { purePct: 100, tuningOverride: { temperament: 'JUST' }, settingsSnapshot: { temperament: 'EQUAL' } },
         ]);
+    });
+
+    it('leaves the global settings as they are', async () => {
+        const app = await launchRegradedToJust();
+
         expect(app.getSettings().temperament).toBe('EQUAL');
     });
 
@@ -149,6 +155,16 @@ describe('re-grading', () => {
         await pressButton('Reset to the recorded tuning');
 
         expect(app.getTakes()).toMatchObject([{ purePct: 0, tuningOverride: null }]);
+    });
+
+    it('saves once for a held stepper', async () => {
+        const { services } = await launchWithTake(createTone(440, 0.5));
+        await pressButton('A reference, 440.0 Hz');
+        const setItem = jest.spyOn(services.keyValueStorage, 'setItem');
+
+        await holdButton('Increase A reference', 400);
+
+        expect(setItem).toHaveBeenCalledTimes(1);
     });
 
     it('allows vibrato for one take', async () => {

@@ -97,6 +97,17 @@ describe('highlighting', () => {
         expect(screen.getByText('A · 1 of 1')).toBeOnTheScreen();
     });
 
+    it('returns to the first segment when the same bar is tapped again', async () => {
+        await launchHistogram();
+        await pressButton(/^G, /);
+        await pressButton('Next G');
+        await pressButton('Histogram');
+
+        await pressButton(/^G, /);
+
+        expect(screen.getByTestId('playback-clock')).toHaveTextContent('0:00.0');
+    });
+
     it('can be cleared', async () => {
         await launchHistogram();
         await pressButton(/^G, /);

@@ -39,6 +39,15 @@ it('scrolls the graph with the playhead', async () => {
     expect(listVisibleTicks()).toEqual(['0:03', '0:04']);
 });
 
+it('stays where a pinch puts the view', async () => {
+    const app = await launchPlaying();
+
+    await pinchGraph(4, 1);
+    await app.advancePlayback(500);
+
+    expect(listVisibleTicks()).toEqual(['0:06', '0:07']);
+});
+
 it('goes back to the start', async () => {
     const { player, advancePlayback } = await launchPlaying();
     await advancePlayback(500);

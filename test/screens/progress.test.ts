@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { pressButton, pressControl } from '../app/interactions';
+import { openTab, pressButton, pressControl } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { saveTake } from '../app/takes';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -84,12 +84,12 @@ it('reads the summaries and not the frames', async () => {
 
 it('follows a delete', async () => {
     await launchProgress();
-    await pressControl('tab', 'Library');
+    await openTab('Library');
     await pressButton('Actions for Take 2');
     await pressControl('menuitem', 'Delete');
     await pressButton('Delete');
 
-    await pressControl('tab', 'Progress');
+    await openTab('Progress');
 
     expect(getTendencyOfA4()).toBe('A4, 20 cents sharp on average');
 });

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 import { advanceTime, getControl, pressButton, triggerEvent } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
@@ -20,20 +20,23 @@ async function recordOneSecond() {
     return app;
 }
 
-it('shows the elapsed time, the name and the pure percentage', async () => {
+it.each([
+    ['elapsed time', '0:01'],
+    ['name', 'Take 1'],
+    ['pure percentage', '100% pure'],
+])('shows the %s in the header', async (_item, expectedText) => {
     const app = await recordOneSecond();
 
     await app.playSamples(createTone(440, 0.2));
 
-    expect(screen.getByLabelText('Recording, 0:01')).toBeOnTheScreen();
-    expect(screen.getByText('Take 1')).toBeOnTheScreen();
-    expect(screen.getByText('100% pure')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('header')).getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('keeps the screen awake', async () => {
     jest.clearAllMocks();
+    await launchApp({ url: '/library' });
 
-    await recordOneSecond();
+    await pressButton('Record');
 
     expect(activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length).toBe(1);
 });
@@ -48,12 +51,19 @@ it('continues on the stream of the tuner', async () => {
     expect(stop).not.toHaveBeenCalled();
 });
 
-it('saves "Take 1" on Stop and opens its graph', async () => {
+it('saves "Take 1" on Stop', async () => {
     const app = await recordOneSecond();
 
     await pressButton('Stop');
 
     expect(app.getTakes()).toMatchObject([{ name: 'Take 1', status: 'SAVED', durationMs: 1000, purePct: 100 }]);
+});
+
+it('opens the graph of the take on Stop', async () => {
+    await recordOneSecond();
+
+    await pressButton('Stop');
+
     expect(screen.getByLabelText('Pitch graph of Take 1: 0% flat, 100% pure, 0% sharp')).toBeOnTheScreen();
 });
 
@@ -76,6 +86,14 @@ it('counts down the last seconds of silence', async () => {
     await app.playSamples(createSilence(3.5), 4410);
 
     expect(screen.getByText('Silence · stops in 2 s')).toBeOnTheScreen();
+});
+
+it('counts down a silence timeout of 1 s', async () => {
+    const app = await launchApp({ url: '/record', settings: { timeoutSec: 1 } });
+
+    await app.playSamples(createSilence(0.6), 4410);
+
+    expect(screen.getByText('Silence · stops in 1 s')).toBeOnTheScreen();
 });
 
 it('refuses to record with less than 50 MB free', async () => {

@@ -23,17 +23,26 @@ async function pressRetuneWith(createPitchShifter) {
     return { ...app, render, player: services.audioPlayer };
 }
 
-it('continues from the same position when switching to Playback and back', async () => {
+it('continues in the original from the position of Retune', async () => {
+    const { services, take, player, advancePlayback } = await pressRetuneWith(createCopyingPitchShifter);
+    await advancePlayback(1000);
+
+    await pressButton('Playback');
+
+    expect(player.getUri()).toBe(services.fileStorage.documents.getFileUri(take.audioUri));
+    expect(player.getPositionMs()).toBeCloseTo(1000, -2);
+});
+
+it('continues in the retuned file from the position of Playback', async () => {
     const { player, advancePlayback } = await pressRetuneWith(createCopyingPitchShifter);
     const retunedUri = player.getUri();
-
-    await advancePlayback(1000);
     await pressButton('Playback');
-    expect([player.getUri() === retunedUri, player.getPositionMs()]).toEqual([false, expect.closeTo(1000, -2)]);
-
     await advancePlayback(1000);
+
     await pressButton('Retune');
-    expect([player.getUri() === retunedUri, player.getPositionMs()]).toEqual([true, expect.closeTo(2000, -2)]);
+
+    expect(player.getUri()).toBe(retunedUri);
+    expect(player.getPositionMs()).toBeCloseTo(1000, -2);
 });
 
 describe('the retuned file', () => {
@@ -50,7 +59,17 @@ describe('the retuned file', () => {
         const { player } = await pressRetuneWith(createCopyingPitchShifter);
 
         await pressControl('switch', 'Allow vibrato');
-        await advanceTime(200);
+
+        expect(player.isPlaying()).toBe(false);
+    });
+
+    it('stops playing when the tuning changes under a highlighted note', async () => {
+        const { player } = await pressRetuneWith(createCopyingPitchShifter);
+        await pressButton('Histogram');
+        await pressButton(/^A, /);
+        await pressButton('Retune');
+
+        await pressControl('switch', 'Allow vibrato');
 
         expect(player.isPlaying()).toBe(false);
     });
@@ -59,7 +78,6 @@ describe('the retuned file', () => {
         const { render } = await pressRetuneWith(createCopyingPitchShifter);
         await pressButton('Scale, Chromatic');
         await pressControl('radio', 'Major triad');
-        await advanceTime(200);
 
         await pressButton('Retune');
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime, getControl, pressButton, pressControl, typeText } from '../app/interactions';
+import { screen } from 'expo-router/testing-library';
+import { holdButton, pressButton, pressControl, typeText } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { createFakeServices } from '../fakes/fakeServices';
 
@@ -43,12 +43,8 @@ describe('a stepper', () => {
 
     it('repeats until it is released', async () => {
         const app = await launchSettings();
-        const button = getControl('button', 'Increase Pure tolerance');
 
-        fireEvent(button, 'longPress');
-        await advanceTime(400);
-        fireEvent(button, 'pressOut');
-        await advanceTime(400);
+        await holdButton('Increase Pure tolerance', 400);
 
         expect(app.getSettings().pureToleranceCents).toBe(11);
     });
@@ -56,11 +52,18 @@ describe('a stepper', () => {
     it('stops at the end of its range while held', async () => {
         const app = await launchSettings({ settings: { pureToleranceCents: 18 } });
 
-        fireEvent(getControl('button', 'Increase Pure tolerance'), 'longPress');
-        await advanceTime(400);
+        await holdButton('Increase Pure tolerance', 400);
 
         expect(app.getSettings().pureToleranceCents).toBe(20);
     });
+});
+
+it('hides the screen from screen readers behind a selector', async () => {
+    await launchSettings();
+
+    await pressButton('Key, C');
+
+    expect(screen.queryByLabelText('Volume graph')).toBeNull();
 });
 
 it('turns the silence timeout off', async () => {

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { advanceTime, pressButton, pressControl, triggerEvent } from '../app/interactions';
+import { advanceTime, openTab, pressButton, pressControl, triggerEvent } from '../app/interactions';
 import { launchApp } from '../app/launchApp';
 import { getReadoutCents, getReadoutLabel } from '../app/queries';
 import { setAppState } from '../fakes/fakeAppState';
@@ -151,7 +151,7 @@ describe('microphone', () => {
     it('closes on another tab', async () => {
         const { services } = await launchApp();
 
-        await pressControl('tab', 'Library');
+        await openTab('Library');
         await advanceTime(500);
 
         expect(services.audioSource.isRunning()).toBe(false);

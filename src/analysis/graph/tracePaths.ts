@@ -44,7 +44,7 @@ export function buildTracePaths(source: FrameSource, slice: TimeSlice, scale: Pi
     const getX = (index: number): number => Math.round(firstX + index * unitsPerFrame);
     const getY = (framePitch: number): number => Math.round((highPitch - framePitch) * unitsPerSemitone);
     const isDrawn = (index: number): boolean => pitch[index] > 0 && pitch[index] >= lowPitch && pitch[index] <= highPitch;
-    const continuesNote = (index: number): boolean =>
+    const isNoteContinued = (index: number): boolean =>
         noteIndex[index] === noteIndex[index - stride] && Math.abs(pitch[index] - pitch[index - stride]) <= SLUR_STEP_SEMITONES;
 
     function appendRun(firstIndex: number, lastIndex: number): void {
@@ -73,11 +73,11 @@ export function buildTracePaths(source: FrameSource, slice: TimeSlice, scale: Pi
 
         const previousIndex = index - stride;
         const followsPoint = previousIndex >= 0 && isDrawn(previousIndex);
-        const firstIndex = followsPoint && continuesNote(index) ? previousIndex : index;
+        const firstIndex = followsPoint && isNoteContinued(index) ? previousIndex : index;
         const isSlurred = followsPoint && firstIndex === index && stride <= MAXIMUM_SLUR_STRIDE;
         if (isSlurred) paths.slurs += `M${getX(previousIndex)} ${getY(pitch[previousIndex])} ${getX(index)} ${getY(pitch[index])}`;
 
-        while (gradeIndex[index + stride] === gradeIndex[index] && continuesNote(index + stride)) index += stride;
+        while (gradeIndex[index + stride] === gradeIndex[index] && isNoteContinued(index + stride)) index += stride;
         if (index > firstIndex || !isSlurred) appendRun(firstIndex, index);
     }
     return paths.minimumY === Infinity ? null : paths;

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { findNoteSegments, type NoteSegment } from '../../analysis/noteSegments';
+import { createHighlightParams } from '../../hooks/app/navigation';
 import { useSettings } from '../../hooks/app/useSettings';
 import { useWindowClass } from '../../hooks/app/useWindowClass';
 import { MINIMUM_SPAN_MS, setViewport, useTimeViewport } from '../../hooks/graph/timeViewport';
 import { useNoteHighlight } from '../../hooks/take/useNoteHighlight';
-import { useRegradeTake } from '../../hooks/take/useTakeActions';
+import { useTakeTuning } from '../../hooks/take/useTakeTuning';
 import { useTransport } from '../../hooks/take/useTransport';
-import { pickTuningSettings, type TuningSettings } from '../../music/tuning';
-import { getTakeTuningSettings } from '../../storage/take';
 import { OneColumn } from '../common/OneColumn';
 import { Screen } from '../common/Screen';
 import { TwoColumns } from '../common/TwoColumns';
@@ -27,7 +26,7 @@ const SEGMENT_WIDTH_FRACTION = 0.7;
 export function AnalysisScreen({ take, frames }: LoadedTakeProps): ReactElement {
     const { hasTwoColumns } = useWindowClass();
     const { defaultZoomSec } = useSettings();
-    const regradeTake = useRegradeTake(take.id);
+    const { settings, changeTuning, resetTuning } = useTakeTuning(take);
     const wholeSpanMs = Math.max(take.durationMs, MINIMUM_SPAN_MS);
     const viewport = useTimeViewport(wholeSpanMs, wholeSpanMs, wholeSpanMs);
     const transport = useTransport(take, frames, viewport);
@@ -40,11 +39,8 @@ export function AnalysisScreen({ take, frames }: LoadedTakeProps): ReactElement 
     }
     const highlight = useNoteHighlight(segments, showSegment);
 
-    const settings = getTakeTuningSettings(take);
-    const changeTuning = (changes: Partial<TuningSettings>): void => regradeTake({ ...pickTuningSettings(settings), ...changes });
-
     const chips = <TuningChips settings={settings} onChange={changeTuning} />;
-    const notice = <AnalysisNotice take={take} transport={transport} onResetTuning={() => regradeTake(null)} />;
+    const notice = <AnalysisNotice take={take} transport={transport} onResetTuning={resetTuning} />;
     const graph = (
         <TakeGraph
             take={take}
@@ -69,10 +65,7 @@ export function AnalysisScreen({ take, frames }: LoadedTakeProps): ReactElement 
                         <>
                             {chips}
                             {notice}
-                            <SideHistogram
-                                frames={frames}
-                                onSelect={(filter) => router.setParams({ noteIndex: undefined, ...filter })}
-                            />
+                            <SideHistogram frames={frames} onSelect={(filter) => router.setParams(createHighlightParams(filter))} />
                             {controls}
                         </>
                     }

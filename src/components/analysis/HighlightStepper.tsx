@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatNoteFilter } from '../../analysis/noteFilter';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { createStylesHook } from '../../hooks/app/useAppTheme';
 import type { NoteHighlight } from '../../hooks/take/useNoteHighlight';
 import type { SpellingSettings } from '../../music/noteNames';
 import { RADIUS, SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
 export function HighlightStepper({ highlight, settings }: { highlight: NoteHighlight; settings: SpellingSettings }): ReactElement {
     const styles = useStyles();
-    const { filter, segments, currentIndex, stepBy, clear } = highlight;
+    const { filter, segments, currentIndex, stepSegment, clearHighlight } = highlight;
     const noteName = formatNoteFilter(filter, settings);
     const isEmpty = segments.length === 0;
+    const label = isEmpty ? `${noteName} · none` : `${noteName} · ${currentIndex + 1} of ${segments.length}`;
+    useAnnouncement(label, null);
 
     return (
         <View style={styles.stepper}>
@@ -22,19 +25,19 @@ export function HighlightStepper({ highlight, settings }: { highlight: NoteHighl
                 label={`Previous ${noteName}`}
                 color="onPrimary"
                 disabled={isEmpty}
-                onPress={() => stepBy(-1)}
+                onPress={() => stepSegment(-1)}
             />
-            <ChartText variant="label" color="onPrimary" accessibilityLiveRegion="polite">
-                {noteName} · {isEmpty ? 'none' : `${currentIndex + 1} of ${segments.length}`}
-            </ChartText>
+            <CompactText variant="label" color="onPrimary">
+                {label}
+            </CompactText>
             <IconButton
                 icon="chevron-right"
                 label={`Next ${noteName}`}
                 color="onPrimary"
                 disabled={isEmpty}
-                onPress={() => stepBy(1)}
+                onPress={() => stepSegment(1)}
             />
-            <IconButton icon="close" label="Clear highlight" color="onPrimary" onPress={clear} />
+            <IconButton icon="close" label="Clear highlight" color="onPrimary" onPress={clearHighlight} />
         </View>
     );
 }

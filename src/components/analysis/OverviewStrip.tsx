@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { type AccessibilityActionEvent, AccessibilityInfo, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { FrameSource } from '../../analysis/frameSource';
@@ -7,8 +7,9 @@ import type { PitchRange } from '../../analysis/graph/pitchRange';
 import { buildTracePaths } from '../../analysis/graph/tracePaths';
 import { createStylesHook } from '../../hooks/app/useAppTheme';
 import { useLayoutSize } from '../../hooks/app/useLayoutSize';
-import { getStartMs, setViewport, type TimeViewport } from '../../hooks/graph/timeViewport';
+import { clampEndMs, setViewport, type TimeViewport } from '../../hooks/graph/timeViewport';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../styles/layout';
+import { formatClock } from '../formatting/time';
 import { PitchTrace } from '../graph/PitchTrace';
 import { OverviewFrame } from './OverviewFrame';
 
@@ -34,12 +35,12 @@ interface OverviewStripProps {
     source: FrameSource;
     range: PitchRange;
     viewport: TimeViewport;
-    onPanStart: () => void;
-    onPanEnd: () => void;
+    onMoveStart: () => void;
+    onMoveEnd: () => void;
 }
 
 /** The whole take in small. A touch centres the graph on that time. */
-export function OverviewStrip({ source, range, viewport, onPanStart, onPanEnd }: OverviewStripProps): ReactElement {
+export function OverviewStrip({ source, range, viewport, onMoveStart, onMoveEnd }: OverviewStripProps): ReactElement {
     const styles = useStyles();
     const [size, handleLayout] = useLayoutSize();
 
@@ -51,15 +52,18 @@ export function OverviewStrip({ source, range, viewport, onPanStart, onPanEnd }:
     const drag = Gesture.Pan()
         .withTestId('overview-pan')
         .onBegin((event) => {
-            scheduleOnRN(onPanStart);
+            scheduleOnRN(onMoveStart);
             centerView(event);
         })
         .onUpdate(centerView)
-        .onFinalize(() => scheduleOnRN(onPanEnd));
+        .onFinalize(() => scheduleOnRN(onMoveEnd));
 
     function moveByPage({ nativeEvent }: AccessibilityActionEvent): void {
         const spanMs = viewport.spanMs.get();
-        setViewport(viewport, spanMs, getStartMs(viewport) + (nativeEvent.actionName === 'increment' ? spanMs : -spanMs), 0);
+        const offsetMs = nativeEvent.actionName === 'increment' ? spanMs : -spanMs;
+        const endMs = clampEndMs(viewport, viewport.endMs.get() + offsetMs, spanMs);
+        viewport.endMs.set(endMs);
+        AccessibilityInfo.announceForAccessibility(`${formatClock(endMs - spanMs)} to ${formatClock(endMs)}`);
     }
 
     return (

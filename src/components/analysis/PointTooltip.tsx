@@ -12,7 +12,7 @@ import { GRADE_LABELS } from '../../music/grades';
 import { formatNoteName, type SpellingSettings } from '../../music/noteNames';
 import { convertHzToPitch } from '../../music/pitch';
 import { RADIUS, SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { formatCents } from '../formatting/cents';
 import { formatClock } from '../formatting/time';
 
@@ -43,12 +43,12 @@ export function PointTooltip({ frame, settings }: { frame: VoicedFrame; settings
         <View style={styles.clip}>
             <Animated.View style={[styles.ring, ringPosition]} />
             <Animated.View testID="point-tooltip" onLayout={handleLayout} style={[styles.tooltip, tooltipPosition]}>
-                <ChartText variant="label" color="onPrimary">
+                <CompactText variant="label" color="onPrimary">
                     {formatNoteName(frame.noteIndex, settings)} {formatCents(frame.cents, 1)} cents
-                </ChartText>
-                <ChartText variant="caption" color="onPrimary">
+                </CompactText>
+                <CompactText variant="caption" color="onPrimary">
                     {GRADE_LABELS[frame.grade]} · {formatClock(frame.tMs, 2)}
-                </ChartText>
+                </CompactText>
             </Animated.View>
         </View>
     );

@@ -7,7 +7,7 @@ import { useGraphLayout, usePointStyle } from '../../hooks/graph/useGraphLayout'
 import { useVisibleSteps } from '../../hooks/graph/useVisibleSteps';
 import { gradeCents } from '../../music/grades';
 import { GRADE_TEXT_TOKENS } from '../../styles/colors';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { formatCents } from '../formatting/cents';
 import { LABEL_HEIGHT } from '../graph/graphMetrics';
 
@@ -24,9 +24,9 @@ const SegmentLabel = memo(function SegmentLabel({
     const position = usePointStyle((segment.startMs + segment.endMs) / 2, segment.topPitch);
     return (
         <Animated.View style={[styles.label, position]}>
-            <ChartText variant="axisBold" color={GRADE_TEXT_TOKENS[gradeCents(segment.meanCents, toleranceCents)]}>
+            <CompactText variant="axisBold" color={GRADE_TEXT_TOKENS[gradeCents(segment.meanCents, toleranceCents)]}>
                 {formatCents(segment.meanCents)}
-            </ChartText>
+            </CompactText>
         </Animated.View>
     );
 });

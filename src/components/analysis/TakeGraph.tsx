@@ -49,9 +49,9 @@ export function TakeGraph({
         player.seek(findVoicedFrame(frames, timeMs, toleranceMs)?.tMs ?? clampValue(timeMs, 0, take.durationMs));
     }
 
-    const panCallbacks = {
-        onPanStart: autoScroll.pause,
-        onPanEnd: player.playingUri === null ? autoScroll.resume : autoScroll.resumeAfterDelay,
+    const moveCallbacks = {
+        onMoveStart: autoScroll.pause,
+        onMoveEnd: player.playingUri === null ? autoScroll.resume : autoScroll.resumeAfterDelay,
     };
     return (
         <>
@@ -63,7 +63,7 @@ export function TakeGraph({
                 timeOrigin={0}
                 initialRange={wholeRange}
                 fitRange={fitTakeRange}
-                gestures={{ ...panCallbacks, onTap: selectPoint }}
+                gestures={{ ...moveCallbacks, onTap: selectPoint }}
                 rightInset={0}
                 controls={
                     <>
@@ -78,7 +78,7 @@ export function TakeGraph({
                 <Playhead positionMs={player.positionMs} />
                 {selectedFrame && <PointTooltip key={selectedFrame.tMs} frame={selectedFrame} settings={settings} />}
             </PitchGraph>
-            <OverviewStrip source={source} range={wholeRange} viewport={viewport} {...panCallbacks} />
+            <OverviewStrip source={source} range={wholeRange} viewport={viewport} {...moveCallbacks} />
             <ZoomSlider viewport={viewport} positionMs={player.positionMs} />
         </>
     );

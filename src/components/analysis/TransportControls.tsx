@@ -5,7 +5,7 @@ import { useSampledValue } from '../../hooks/graph/useSampledValue';
 import type { Transport } from '../../hooks/take/useTransport';
 import { SPACING } from '../../styles/layout';
 import { ActionButton } from '../common/ActionButton';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { formatClock, formatTakeDuration } from '../formatting/time';
@@ -17,10 +17,10 @@ function PlaybackClock({ positionMs, durationMs }: { positionMs: SharedValue<num
     const sampledMs = useSampledValue(positionMs, CLOCK_RESOLUTION_MS, 0);
     return (
         <View style={styles.clock}>
-            <ChartText testID="playback-clock" variant="numberLarge" color="text" style={styles.position}>
+            <CompactText testID="playback-clock" variant="numberLarge" color="text" style={styles.position}>
                 {formatClock(sampledMs, 1)}
-            </ChartText>
-            <ChartText variant="number">/ {formatTakeDuration(durationMs)}</ChartText>
+            </CompactText>
+            <CompactText variant="number">/ {formatTakeDuration(durationMs)}</CompactText>
         </View>
     );
 }
@@ -52,7 +52,7 @@ export function TransportControls({
             <View style={styles.clockRow}>
                 <PlaybackClock positionMs={player.positionMs} durationMs={durationMs} />
                 {children}
-                <IconButton icon="skip-previous" label="Back to start" disabled={!hasAudio} onPress={transport.rewind} />
+                <IconButton icon="skip-previous" label="Back to start" disabled={!hasAudio} onPress={transport.seekToStart} />
                 <IconButton
                     role="switch"
                     icon="repeat"

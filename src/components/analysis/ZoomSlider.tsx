@@ -12,7 +12,7 @@ import {
 } from '../../hooks/graph/timeViewport';
 import { useSampledValue } from '../../hooks/graph/useSampledValue';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { formatClock } from '../formatting/time';
 
@@ -62,9 +62,9 @@ export function ZoomSlider({ viewport, positionMs }: { viewport: TimeViewport; p
                 disabled={level > maximumLevel - ZOOM_LEVEL_RESOLUTION}
                 onPress={() => setLevel(level + 1)}
             />
-            <ChartText testID="zoom-span" variant="number" style={styles.span}>
+            <CompactText testID="zoom-span" variant="number" style={styles.span}>
                 {spanText}
-            </ChartText>
+            </CompactText>
         </View>
     );
 }

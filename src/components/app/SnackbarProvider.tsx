@@ -10,9 +10,9 @@ const DURATION_MS = 5000;
 const BOTTOM_OFFSET = 136;
 
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
-    const [snackbar, setSnackbar] = useState({ message: '', isVisible: false });
+    const [snackbar, setSnackbar] = useState({ id: 0, message: '', isVisible: false });
     const showSnackbar = useCallback((message: string) => {
-        setSnackbar({ message, isVisible: true });
+        setSnackbar(({ id }) => ({ id: id + 1, message, isVisible: true }));
         AccessibilityInfo.announceForAccessibility(message);
     }, []);
 
@@ -20,7 +20,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
         <SnackbarContext value={showSnackbar}>
             {children}
             <Snackbar
-                key={snackbar.message}
+                key={snackbar.id}
                 visible={snackbar.isVisible}
                 duration={DURATION_MS}
                 onDismiss={() => setSnackbar({ ...snackbar, isVisible: false })}

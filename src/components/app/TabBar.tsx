@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createStylesHook } from '../../hooks/app/useAppTheme';
 import { RADIUS, SPACING } from '../../styles/layout';
 import { MAXIMUM_FONT_SCALE } from '../../styles/textStyles';
@@ -15,6 +15,9 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
     { routeName: 'settings', label: 'Settings', icon: 'cog' },
 ];
 
+/** VoiceOver has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
     const styles = useStyles();
     return (
@@ -28,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 return (
                     <Touchable
                         key={routeName}
-                        role="tab"
+                        role={TAB_ROLE}
                         aria-label={label}
                         aria-selected={isSelected}
                         onPress={() => navigation.navigate(routeName)}

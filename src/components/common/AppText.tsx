@@ -20,9 +20,9 @@ export function AppText({ variant = 'body', color = 'text', style, ...textProps 
     );
 }
 
-/** One line of text inside a drawing of fixed size. */
-export function ChartText(props: AppTextProps): ReactElement {
+/** One line of text in a part with little room to grow, such as a chart, a table or a pill. */
+export function CompactText(props: AppTextProps): ReactElement {
     return (
-        <AppText variant="axis" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.chart} {...props} />
+        <AppText variant="axis" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.compact} {...props} />
     );
 }

@@ -1,9 +1,11 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../hooks/app/useAppTheme';
 import { useLayoutSize } from '../../hooks/app/useLayoutSize';
+import { registerDialog, unregisterDialog } from '../../state/dialogs/dialogsSlice';
+import { useAppDispatch } from '../../state/hooks';
 import { RADIUS, SPACING } from '../../styles/layout';
 import { MAXIMUM_FONT_SCALE } from '../../styles/textStyles';
 import { AppText } from './AppText';
@@ -16,7 +18,7 @@ export interface DialogProps extends PropsWithChildren {
     action?: TextButtonProps;
     /** Stays in view under the scrolling `children`. */
     footer?: ReactNode;
-    /** While true, a tap outside the dialog does not close it. */
+    /** While true, only the dialog's own buttons close it. */
     hasUnsavedInput?: boolean;
 }
 
@@ -34,6 +36,7 @@ export function DialogFrame({
     children,
 }: DialogProps): ReactElement {
     const styles = useStyles();
+    const dispatch = useAppDispatch();
     const window = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const [areaAboveKeyboard, handleLayout] = useLayoutSize();
@@ -42,6 +45,12 @@ export function DialogFrame({
         width: Math.min(MAXIMUM_WIDTH, window.width - 2 * SPACING.md),
         maxHeight: (areaAboveKeyboard ?? window).height - insets.top - insets.bottom - 2 * SPACING.md,
     };
+
+    useEffect(() => {
+        dispatch(registerDialog());
+        return () => void dispatch(unregisterDialog());
+    }, [dispatch]);
+
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <View style={styles.fill} onLayout={handleLayout}>
@@ -49,7 +58,7 @@ export function DialogFrame({
                     visible
                     onDismiss={onDismiss}
                     dismissable={!hasUnsavedInput}
-                    dismissableBackButton
+
                     style={[styles.dialog, size]}
                     testID="dialog"
                 >

@@ -12,7 +12,7 @@ export function HeaderBar({ hasBackButton = false, children }: PropsWithChildren
     const insets = useSafeAreaInsets();
     return (
         <View style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
-            <View style={styles.row}>
+            <View testID="header" style={styles.row}>
                 {hasBackButton && (
                     <IconButton icon="arrow-left" label="Back" color="onHeader" onPress={navigateBack} style={styles.back} />
                 )}

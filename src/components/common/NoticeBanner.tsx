@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { createStylesHook } from '../../hooks/app/useAppTheme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../styles/layout';
 import { AppIcon, type IconName } from './AppIcon';
@@ -15,10 +16,11 @@ interface NoticeBannerProps {
 /** A message that stays until the player acts on it, unlike the snackbar. */
 export function NoticeBanner({ icon, message, action }: NoticeBannerProps): ReactElement {
     const styles = useStyles();
+    useAnnouncement(message, null);
     return (
         <View style={styles.banner}>
             <AppIcon name={icon} size={20} />
-            <AppText role="alert" accessibilityLiveRegion="polite" variant="caption" style={styles.message}>
+            <AppText role="alert" variant="caption" style={styles.message}>
                 {message}
             </AppText>
             {action && <TextButton {...action} />}

@@ -4,7 +4,7 @@ import { useAppTheme } from '../../hooks/app/useAppTheme';
 import { RADIUS, SPACING } from '../../styles/layout';
 import type { ColorToken } from '../../styles/palettes';
 import { AppIcon, type IconName } from './AppIcon';
-import { ChartText } from './AppText';
+import { CompactText } from './AppText';
 
 interface PillProps {
     label: string;
@@ -20,9 +20,9 @@ export function Pill({ label, icon, color, backgroundColor }: PillProps): ReactE
     return (
         <View style={[styles.pill, icon && styles.pillWithIcon, colors]}>
             {icon && <AppIcon name={icon} size={16} color={color} />}
-            <ChartText variant="captionBold" color={color} style={styles.label}>
+            <CompactText variant="captionBold" color={color} style={styles.label}>
                 {label}
-            </ChartText>
+            </CompactText>
         </View>
     );
 }

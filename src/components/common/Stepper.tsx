@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useRepeatingPress } from '../../hooks/app/useRepeatingPress';
 import type { NumberRange } from '../../storage/settings';
 import { MAXIMUM_FONT_SCALE, type TextVariant } from '../../styles/textStyles';
@@ -29,10 +30,12 @@ export function Stepper({
 }: StepperProps): ReactElement {
     const decreaseProps = useRepeatingPress(() => onChange(roundToStep(value - range.step, range.step)), value <= range.minimum);
     const increaseProps = useRepeatingPress(() => onChange(roundToStep(value + range.step, range.step)), value >= range.maximum);
+    useAnnouncement(valueText);
+
     const text = (
         <AppText
             variant={valueVariant}
-            accessibilityLiveRegion="polite"
+
             maxFontSizeMultiplier={MAXIMUM_FONT_SCALE.bar}
             style={styles.value}
         >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useAppTheme } from '../../hooks/app/useAppTheme';
 import { RADIUS, SPACING } from '../../styles/layout';
 import { AppText } from './AppText';
@@ -14,6 +15,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
     const { palette, dark } = useAppTheme();
+    useAnnouncement(errorMessage);
     return (
         <View style={styles.container}>
             <TextInput
@@ -29,11 +31,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
                 style={{ backgroundColor: palette.surface }}
                 {...inputProps}
             />
-            <AppText
-                variant="caption"
-                color={errorMessage === null ? 'textMuted' : 'error'}
-                accessibilityLiveRegion={errorMessage === null ? 'none' : 'polite'}
-            >
+            <AppText variant="caption" color={errorMessage === null ? 'textMuted' : 'error'}>
                 {errorMessage ?? hint}
             </AppText>
         </View>

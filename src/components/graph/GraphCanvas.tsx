@@ -11,7 +11,7 @@ import type { TimeViewport } from '../../hooks/graph/timeViewport';
 import { type GraphGestureOptions, useGraphGestures } from '../../hooks/graph/useGraphGestures';
 import { GraphLayoutContext } from '../../hooks/graph/useGraphLayout';
 import { usePitchViewport } from '../../hooks/graph/usePitchViewport';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { AXIS_HEIGHT, GUTTER_WIDTH, LABEL_INSET } from './graphMetrics';
 import type { TileContent } from './GraphTile';
 import { NoteLanes } from './NoteLanes';
@@ -54,7 +54,7 @@ export function GraphCanvas({ size, ...content }: GraphContent & { size: Size })
                     <NoteLanes tuning={source.tuning} range={range} activeNoteIndex={content.activeNoteIndex} />
                     {showVolume && (
                         <View testID="volume-strip" style={[styles.volumeStrip, { height: volumeHeight }]}>
-                            <ChartText>Vol</ChartText>
+                            <CompactText>Vol</CompactText>
                         </View>
                     )}
                     <TimeAxis origin={content.timeOrigin} rightInset={content.rightInset} />

@@ -8,7 +8,7 @@ import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
 import { getHeightFraction } from '../../hooks/graph/usePitchViewport';
 import { CENTS_PER_SEMITONE } from '../../music/pitch';
 import type { Tuning } from '../../music/tuning';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { GUTTER_WIDTH, LABEL_HEIGHT, LABEL_INSET } from './graphMetrics';
 
 const BAND_OPACITY = 0.13;
@@ -38,12 +38,12 @@ const NoteLane = memo(function NoteLane({ noteIndex, pitch, label, toleranceCent
     return (
         <Animated.View testID={`lane-${noteIndex}`} style={[styles.lane, position]}>
             <Animated.View style={[styles.band, band]} />
-            {label !== null && <ChartText>{label}</ChartText>}
+            {label !== null && <CompactText>{label}</CompactText>}
             {label !== null && activeNoteIndex && (
                 <Animated.View aria-hidden style={[styles.activeLabel, emphasis]}>
-                    <ChartText variant="axisBold" color="text">
+                    <CompactText variant="axisBold" color="text">
                         {label}
-                    </ChartText>
+                    </CompactText>
                 </Animated.View>
             )}
         </Animated.View>

@@ -6,7 +6,7 @@ import { createStylesHook } from '../../hooks/app/useAppTheme';
 import { getViewFraction } from '../../hooks/graph/timeViewport';
 import { useGraphLayout } from '../../hooks/graph/useGraphLayout';
 import { listStepIndexes, useVisibleSteps } from '../../hooks/graph/useVisibleSteps';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { formatClock } from '../formatting/time';
 import { AXIS_HEIGHT, GUTTER_WIDTH } from './graphMetrics';
 
@@ -45,7 +45,7 @@ const TimeTick = memo(function TimeTick({ label, offsetMs, originMs, rightInset 
     });
     return (
         <Animated.View testID="time-tick" style={[styles.tick, position]}>
-            <ChartText>{label}</ChartText>
+            <CompactText>{label}</CompactText>
         </Animated.View>
     );
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { sumGradeTotals } from '../../analysis/gradeTotals';
 import { computeNoteBins } from '../../analysis/histogram';
 import type { NoteFilter } from '../../analysis/noteFilter';
-import { createAnalysisHref } from '../../hooks/app/navigation';
+import { createAnalysisHref, createHighlightParams } from '../../hooks/app/navigation';
 import { SPACING } from '../../styles/layout';
 import type { LoadedTakeProps } from '../analysis/TakeLoader';
 import { AppText } from '../common/AppText';
@@ -28,7 +28,8 @@ export function HistogramScreen({ take, frames }: LoadedTakeProps): ReactElement
     const { settings } = frames.tuning;
     const [grouping, setGrouping] = useState<Grouping>('PITCH_CLASS');
     const noteBins = useMemo(() => computeNoteBins(frames), [frames]);
-    const highlightNote = (filter: NoteFilter): void => router.dismissTo(createAnalysisHref(take.id, filter));
+    const highlightNote = (filter: NoteFilter): void =>
+        router.dismissTo(createAnalysisHref(take.id, createHighlightParams(filter)));
 
     return (
         <Screen header={<ScreenHeader title="Histogram" subtitle={take.name} hasBackButton />}>

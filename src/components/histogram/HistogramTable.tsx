@@ -8,7 +8,7 @@ import { listPitchClassesFromWrittenC } from '../../music/noteNames';
 import type { TuningSettings } from '../../music/tuning';
 import { GRADE_TEXT_TOKENS } from '../../styles/colors';
 import { SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { GradeBar } from '../common/GradeBar';
 import { Touchable } from '../common/Touchable';
 import { describeDeviation, formatCents } from '../formatting/cents';
@@ -47,15 +47,15 @@ export function HistogramTable({ noteBins, grouping, settings, onSelect }: NoteL
     return (
         <View style={styles.table}>
             <View aria-hidden style={styles.row}>
-                <ChartText variant="overline" style={styles.barColumn}>
+                <CompactText variant="overline" style={styles.barColumn}>
                     Note
-                </ChartText>
-                <ChartText variant="overline" style={styles.numberColumn}>
+                </CompactText>
+                <CompactText variant="overline" style={styles.numberColumn}>
                     Time
-                </ChartText>
-                <ChartText variant="overline" style={styles.numberColumn}>
+                </CompactText>
+                <CompactText variant="overline" style={styles.numberColumn}>
                     Cents
-                </ChartText>
+                </CompactText>
             </View>
             {rows.map(({ filter, totals }) => {
                 const name = formatNoteFilter(filter, settings);
@@ -69,26 +69,26 @@ export function HistogramTable({ noteBins, grouping, settings, onSelect }: NoteL
                         onPress={() => onSelect(filter)}
                         style={styles.row}
                     >
-                        <ChartText
+                        <CompactText
                             variant="subheading"
                             color="text"
                             style={grouping === 'OCTAVE' ? styles.noteColumn : styles.pitchClassColumn}
                         >
                             {name}
-                        </ChartText>
+                        </CompactText>
                         <View style={styles.barColumn}>
                             <GradeBar totals={totals} style={[styles.bar, { width: `${(voicedMs / longestMs) * 100}%` }]} />
                         </View>
-                        <ChartText variant="number" style={styles.numberColumn}>
+                        <CompactText variant="number" style={styles.numberColumn}>
                             {formatSeconds(voicedMs)}
-                        </ChartText>
-                        <ChartText
+                        </CompactText>
+                        <CompactText
                             variant="numberBold"
                             color={GRADE_TEXT_TOKENS[gradeCents(totals.meanCents, settings.pureToleranceCents)]}
                             style={styles.numberColumn}
                         >
                             {formatCents(totals.meanCents)}
-                        </ChartText>
+                        </CompactText>
                     </Touchable>
                 );
             })}

@@ -6,7 +6,7 @@ import { createStylesHook } from '../../hooks/app/useAppTheme';
 import type { Take } from '../../storage/take';
 import { RADIUS, SPACING } from '../../styles/layout';
 import { AppIcon } from '../common/AppIcon';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { TakeCard } from './TakeCard';
 import { type TakeActionProps, TakeMenu } from './TakeMenu';
@@ -31,15 +31,15 @@ export const SwipeableTakeRow = memo(function SwipeableTakeRow({ take, onRename,
             <View aria-hidden={!isOpen} style={styles.actions}>
                 <Touchable aria-label="Rename" onPress={() => runAction(onRename)} style={[styles.action, styles.rename]}>
                     <AppIcon name="pencil-outline" color="text" />
-                    <ChartText variant="small" color="text">
+                    <CompactText variant="small" color="text">
                         Rename
-                    </ChartText>
+                    </CompactText>
                 </Touchable>
                 <Touchable aria-label="Delete" onPress={() => runAction(onDelete)} style={[styles.action, styles.delete]}>
                     <AppIcon name="trash-can-outline" color="onRecord" />
-                    <ChartText variant="small" color="onRecord">
+                    <CompactText variant="small" color="onRecord">
                         Delete
-                    </ChartText>
+                    </CompactText>
                 </Touchable>
             </View>
         );

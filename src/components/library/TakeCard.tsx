@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { INSTRUMENTS } from '../../music/instruments';
 import type { Take } from '../../storage/take';
 import { SPACING } from '../../styles/layout';
-import { AppText, ChartText } from '../common/AppText';
+import { AppText, CompactText } from '../common/AppText';
 import { GradeBar } from '../common/GradeBar';
 import { Touchable } from '../common/Touchable';
 import { describeGradeTotals } from '../formatting/gradeTotals';
@@ -33,10 +33,10 @@ export function TakeCard({ take, onPress }: { take: Take; onPress: () => void })
                     </AppText>
                 </View>
                 <View style={styles.score}>
-                    <ChartText variant="heading" color="text">
+                    <CompactText variant="heading" color="text">
                         {take.purePct}%
-                    </ChartText>
-                    <ChartText variant="caption">pure</ChartText>
+                    </CompactText>
+                    <CompactText variant="caption">pure</CompactText>
                 </View>
             </View>
             <GradeBar totals={take.gradeTotals} style={styles.bar} />

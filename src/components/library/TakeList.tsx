@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/app/useToday';
-import { useDeleteTake } from '../../hooks/take/useTakeActions';
+import { useDeleteTake } from '../../hooks/take/useDeleteTake';
 import type { Take } from '../../storage/take';
 import { RADIUS, SPACING } from '../../styles/layout';
 import { RecordButton } from '../common/RecordButton';

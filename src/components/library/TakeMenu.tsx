@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 import type { Take } from '../../storage/take';
 import { RADIUS } from '../../styles/layout';
@@ -13,6 +13,13 @@ export interface TakeActionProps {
 
 export function TakeMenu({ take, onRename, onDelete }: TakeActionProps): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
+
+    useEffect(() => {
+        if (!isOpen) return;
+        // Paper closes the menu on Android's Back, but lets the press continue to the navigator.
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+        return () => subscription.remove();
+    }, [isOpen]);
 
     function runAction(action: (take: Take) => void): void {
         setIsOpen(false);

@@ -5,7 +5,7 @@ import type { DailyScore } from '../../analysis/progress';
 import { useAppTheme } from '../../hooks/app/useAppTheme';
 import { useLayoutSize } from '../../hooks/app/useLayoutSize';
 import { NUMBER_TYPEFACE } from '../../styles/typefaces';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { formatDay } from '../formatting/time';
 
 const HEIGHT = 124;
@@ -65,7 +65,7 @@ export function DailyScoreChart({ scores }: { scores: DailyScore[] }): ReactElem
             </View>
             <View style={[styles.days, scores.length === 1 && styles.singleDay]}>
                 {endScores.map(({ dayStartMs }) => (
-                    <ChartText key={dayStartMs}>{formatDay(dayStartMs)}</ChartText>
+                    <CompactText key={dayStartMs}>{formatDay(dayStartMs)}</CompactText>
                 ))}
             </View>
         </View>

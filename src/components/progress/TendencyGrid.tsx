@@ -8,7 +8,7 @@ import { gradeCents } from '../../music/grades';
 import { INSTRUMENTS } from '../../music/instruments';
 import { formatNoteName } from '../../music/noteNames';
 import { RADIUS, SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { describeDeviation, formatCents } from '../formatting/cents';
 
@@ -28,7 +28,7 @@ export function TendencyGrid({ bins, onSelect }: { bins: NoteBin[]; onSelect: (n
         if (bin === undefined) {
             return (
                 <View key={noteIndex} aria-hidden style={[styles.cell, styles.unplayed]}>
-                    <ChartText variant="small">{name}</ChartText>
+                    <CompactText variant="small">{name}</CompactText>
                 </View>
             );
         }
@@ -41,12 +41,12 @@ export function TendencyGrid({ bins, onSelect }: { bins: NoteBin[]; onSelect: (n
                 onPress={() => onSelect(noteIndex)}
                 style={[styles.cell, styles[grade]]}
             >
-                <ChartText variant="small" color={textColor}>
+                <CompactText variant="small" color={textColor}>
                     {name}
-                </ChartText>
-                <ChartText variant="numberBold" color={textColor}>
+                </CompactText>
+                <CompactText variant="numberBold" color={textColor}>
                     {formatCents(bin.meanCents)}
-                </ChartText>
+                </CompactText>
             </Touchable>
         );
     }

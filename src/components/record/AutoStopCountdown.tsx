@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { MAXIMUM_TAKE_MS } from '../../audio/takeRecorder';
-import { useSettings } from '../../hooks/app/useSettings';
-import { useRecordingClock } from '../../hooks/live/useRecordingProgress';
+import { useRecordingClock } from '../../hooks/live/useRecordingClock';
 import { Pill } from '../common/Pill';
 
 const SILENCE_COUNTDOWN_SEC = 3;
@@ -9,13 +8,10 @@ const LIMIT_COUNTDOWN_SEC = 30;
 
 /** Warns in the last seconds before silence or the length limit stops the recording. */
 export function AutoStopCountdown(): ReactElement | null {
-    const { timeoutSec } = useSettings();
     const { elapsedSec, silenceRemainingSec } = useRecordingClock();
     const limitRemainingSec = MAXIMUM_TAKE_MS / 1000 - elapsedSec;
 
-    // While the player is playing, the whole timeout remains.
-    const isSilent = silenceRemainingSec !== null && silenceRemainingSec !== timeoutSec;
-    if (isSilent && silenceRemainingSec <= Math.min(SILENCE_COUNTDOWN_SEC, limitRemainingSec)) {
+    if (silenceRemainingSec !== null && silenceRemainingSec <= Math.min(SILENCE_COUNTDOWN_SEC, limitRemainingSec)) {
         return (
             <Pill
                 label={`Silence · stops in ${silenceRemainingSec} s`}

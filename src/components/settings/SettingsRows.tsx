@@ -28,7 +28,7 @@ function SettingsRow({ icon, label, children }: PropsWithChildren<RowProps>): Re
         <View style={styles.row}>
             <View style={styles.label}>
                 <AppIcon name={icon} />
-                <AppText style={styles.shrinking}>{label}</AppText>
+                <AppText style={styles.text}>{label}</AppText>
             </View>
             {children}
         </View>
@@ -40,7 +40,7 @@ export function SelectorRow({ icon, label, value, onPress }: RowProps & { value:
         <Touchable aria-label={`${label}, ${value}`} onPress={onPress}>
             <SettingsRow icon={icon} label={label}>
                 <View style={styles.value}>
-                    <AppText color="textMuted" style={styles.shrinking}>
+                    <AppText color="textMuted" style={styles.text}>
                         {value}
                     </AppText>
                     <AppIcon name="chevron-right" />
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: SPACING.xs },
     label: { flexGrow: 1, flexShrink: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     value: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs },
-    shrinking: { flexShrink: 1 },
+    text: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { THEME_IDS, type ThemeId } from '../../storage/settings';
 import { RADIUS, SPACING } from '../../styles/layout';
 import { THEME_TOKENS } from '../../styles/palettes';
 import { TYPEFACES } from '../../styles/typefaces';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { SectionTitle } from '../common/SectionTitle';
 import { Touchable } from '../common/Touchable';
 
@@ -61,13 +61,13 @@ export function ThemePicker({
                                 </View>
                             </View>
                             <View style={styles.label}>
-                                <ChartText
+                                <CompactText
                                     variant="small"
                                     color={isSelected ? 'text' : 'textMuted'}
                                     style={{ fontFamily: TYPEFACES[typeface].bold }}
                                 >
                                     {label}
-                                </ChartText>
+                                </CompactText>
                             </View>
                         </Touchable>
                     );

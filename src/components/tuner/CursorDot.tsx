@@ -13,7 +13,7 @@ import { applyOpacity, GRADE_FILL_TOKENS } from '../../styles/colors';
 const HALO_SIZE = 22;
 const DOT_SIZE = 10;
 
-/** One dot per grade, shown by opacity, which the UI thread changes without a layout pass. */
+/** One dot per grade, shown by opacity, so that a change of grade needs no render. */
 function GradeDot({ cursor, gradeIndex }: { cursor: LiveCursor; gradeIndex: number }): ReactElement {
     const color = useAppTheme().palette[GRADE_FILL_TOKENS[GRADES[gradeIndex]]];
     const visibility = useAnimatedStyle(() => ({

@@ -1,4 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { withTiming } from 'react-native-reanimated';
 import { createLiveSource } from '../../analysis/frameSource';
 import { DEFAULT_PITCH_RANGE, fitLiveRange } from '../../analysis/graph/pitchRange';
 import { FRAME_INTERVAL_MS, getFrameTimeMs } from '../../dsp/frames';
@@ -38,10 +39,11 @@ export function LiveGraph({ takeStartIndex, children }: LiveGraphProps): ReactEl
 
     const saveZoom = useCallback(
         (pinchedSpanMs: number) => {
-            changeSettings({ defaultZoomSec: Math.round(pinchedSpanMs / 1000) });
-            resumeAfterDelay();
+            const zoomSec = Math.round(pinchedSpanMs / 1000);
+            viewport.spanMs.set(withTiming(zoomSec * 1000));
+            changeSettings({ defaultZoomSec: zoomSec });
         },
-        [changeSettings, resumeAfterDelay]
+        [changeSettings, viewport]
     );
 
     return (
@@ -54,9 +56,9 @@ export function LiveGraph({ takeStartIndex, children }: LiveGraphProps): ReactEl
             initialRange={initialRange}
             fitRange={fitLiveRange}
             gestures={{
-                isZoomAnchoredAtEnd: true,
-                onPanStart: pause,
-                onPanEnd: resumeAfterDelay,
+                isLive: true,
+                onMoveStart: pause,
+                onMoveEnd: resumeAfterDelay,
                 onZoomEnd: saveZoom,
                 onTap: resumeAfterDelay,
             }}

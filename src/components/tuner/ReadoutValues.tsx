@@ -5,7 +5,7 @@ import { GRADE_LABELS } from '../../music/grades';
 import { convertPitchToHz } from '../../music/pitch';
 import { GRADE_TEXT_TOKENS } from '../../styles/colors';
 import { SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { GRADE_ICONS } from '../common/gradeIcons';
 import { Pill } from '../common/Pill';
 import { formatCents } from '../formatting/cents';
@@ -15,21 +15,21 @@ export function ReadoutValues({ reading }: { reading: TunerReading | null }): Re
     return (
         <View style={styles.container}>
             <View style={styles.row}>
-                <ChartText testID="readout-cents" variant="numberLarge" color={gradeColor}>
+                <CompactText testID="readout-cents" variant="numberLarge" color={gradeColor}>
                     {reading ? formatCents(reading.cents, 1) : '–'}
-                </ChartText>
+                </CompactText>
                 <View style={styles.grade}>
                     {reading && <Pill label={GRADE_LABELS[reading.grade]} icon={GRADE_ICONS[reading.grade]} color={gradeColor} />}
                 </View>
-                <ChartText variant="numberLarge" color={reading ? 'text' : 'textMuted'}>
+                <CompactText variant="numberLarge" color={reading ? 'text' : 'textMuted'}>
                     {reading ? convertPitchToHz(reading.pitch).toFixed(1) : '–'}
-                </ChartText>
+                </CompactText>
             </View>
             <View style={styles.row}>
-                <ChartText variant="caption">cents</ChartText>
-                <ChartText variant="caption">
+                <CompactText variant="caption">cents</CompactText>
+                <CompactText variant="caption">
                     {reading ? `Hz · target ${convertPitchToHz(reading.target.pitch).toFixed(1)}` : 'Hz'}
-                </ChartText>
+                </CompactText>
             </View>
         </View>
     );

@@ -5,7 +5,7 @@ import { formatNoteName } from '../../music/noteNames';
 import { convertPitchToHz, SEMITONES_PER_OCTAVE } from '../../music/pitch';
 import { getOffsetCents } from '../../music/tuning';
 import { SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { formatCents } from '../formatting/cents';
 import { formatHz } from '../formatting/tuningLabels';
@@ -24,27 +24,27 @@ export function TargetTable(): ReactElement {
         <Card style={styles.card}>
             <ScrollView contentContainerStyle={styles.table} alwaysBounceVertical={false}>
                 <View accessible style={styles.row}>
-                    <ChartText variant="overline" style={styles.name}>
+                    <CompactText variant="overline" style={styles.name}>
                         Note
-                    </ChartText>
-                    <ChartText variant="overline" style={styles.number}>
+                    </CompactText>
+                    <CompactText variant="overline" style={styles.number}>
                         Target
-                    </ChartText>
-                    <ChartText variant="overline" style={styles.number}>
+                    </CompactText>
+                    <CompactText variant="overline" style={styles.number}>
                         From equal
-                    </ChartText>
+                    </CompactText>
                 </View>
                 {octaveTargets.map(({ noteIndex, pitch }) => (
                     <View key={noteIndex} accessible style={styles.row}>
-                        <ChartText variant="label" color="text" style={styles.name}>
+                        <CompactText variant="label" color="text" style={styles.name}>
                             {formatNoteName(noteIndex, settings)}
-                        </ChartText>
-                        <ChartText variant="number" style={styles.number}>
+                        </CompactText>
+                        <CompactText variant="number" style={styles.number}>
                             {formatHz(convertPitchToHz(pitch))}
-                        </ChartText>
-                        <ChartText variant="number" style={styles.number}>
+                        </CompactText>
+                        <CompactText variant="number" style={styles.number}>
                             {formatCents(getOffsetCents(noteIndex, settings), 1)} cents
-                        </ChartText>
+                        </CompactText>
                     </View>
                 ))}
             </ScrollView>

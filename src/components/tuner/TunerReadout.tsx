@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTuning } from '../../hooks/app/useSettings';
 import { useTunerReading } from '../../hooks/live/useTunerReading';
 import { formatNoteName, getNoteName } from '../../music/noteNames';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { describeIntonation } from '../formatting/cents';
 import { GaugeDial } from './GaugeDial';
 import { GAUGE_HEIGHT, GAUGE_WIDTH, TICK_SPACING_CENTS } from './gaugeGeometry';
@@ -38,7 +38,7 @@ export function TunerReadout({ scale }: { scale: number }): ReactElement {
                     {reading ? (
                         <LargeNoteName {...getNoteName(reading.target.noteIndex, settings)} scale={scale} />
                     ) : (
-                        <ChartText variant="title">{LISTENING_LABEL}</ChartText>
+                        <CompactText variant="title">{LISTENING_LABEL}</CompactText>
                     )}
                 </View>
             </View>

@@ -5,7 +5,7 @@ import { formatPitchClass } from '../../music/noteNames';
 import { PITCH_CLASSES } from '../../music/pitch';
 import { getOffsetCents, type TuningSettings } from '../../music/tuning';
 import { RADIUS, SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { formatCents } from '../formatting/cents';
 
 const CAPTION = 'Cents from equal temperament';
@@ -21,15 +21,15 @@ export function OffsetTable({ settings }: { settings: TuningSettings }): ReactEl
 
     return (
         <View accessible role="img" aria-label={`${CAPTION}: ${summary}`} style={styles.table}>
-            <ChartText variant="small" style={styles.caption}>
+            <CompactText variant="small" style={styles.caption}>
                 {CAPTION}
-            </ChartText>
+            </CompactText>
             {cells.map(({ name, offset }) => (
                 <View key={name} style={styles.cell}>
-                    <ChartText variant="captionBold" color="text">
+                    <CompactText variant="captionBold" color="text">
                         {name}
-                    </ChartText>
-                    <ChartText>{offset}</ChartText>
+                    </CompactText>
+                    <CompactText>{offset}</CompactText>
                 </View>
             ))}
         </View>

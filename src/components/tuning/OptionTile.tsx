@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
 import { createStylesHook } from '../../hooks/app/useAppTheme';
 import { RADIUS, SPACING } from '../../styles/layout';
-import { ChartText } from '../common/AppText';
+import { CompactText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 interface OptionTileProps {
@@ -24,13 +24,13 @@ export function OptionTile({ label, caption, isSelected, flexBasis, onPress }: O
             onPress={onPress}
             style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
         >
-            <ChartText variant="subheading" color={isSelected ? 'onPrimary' : 'text'}>
+            <CompactText variant="subheading" color={isSelected ? 'onPrimary' : 'text'}>
                 {label}
-            </ChartText>
+            </CompactText>
             {caption !== undefined && (
-                <ChartText variant="small" color={isSelected ? 'onPrimary' : 'textMuted'}>
+                <CompactText variant="small" color={isSelected ? 'onPrimary' : 'textMuted'}>
                     {caption}
-                </ChartText>
+                </CompactText>
             )}
         </Touchable>
     );

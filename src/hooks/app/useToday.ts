@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
 import { useCallback, useState } from 'react';
+import { getDayStartMs } from '../../analysis/progress';
 import { useScreenReturnEffect } from './useScreenReturnEffect';
 
 function getTodayStartMs(): number {
-    return dayjs().startOf('day').valueOf();
+    return getDayStartMs(new Date());
 }
 
 /** Returns today's local midnight. A tab stays mounted for days, so it is read again on each return to the screen. */

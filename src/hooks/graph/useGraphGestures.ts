@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, withDecay } from 'react-native-reanimated';
+import { cancelAnimation, useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clampEndMs, clampSpanMs, getTimeAtFraction, setViewport, type TimeViewport } from './timeViewport';
 
 /** The callbacks run on the JavaScript thread. */
 export interface GraphGestureOptions {
-    /** A pinch keeps the right edge in place, and not the point between the fingers. */
-    isZoomAnchoredAtEnd?: boolean;
-    onPanStart: () => void;
-    onPanEnd: () => void;
+    /** The audio moves a live view, so a pinch keeps its right edge and only a drag stops it. */
+    isLive?: boolean;
+    onMoveStart: () => void;
+    onMoveEnd: () => void;
     onZoomEnd?: (spanMs: number) => void;
     /** `toleranceMs` is the time that a fingertip covers on each side of `timeMs`. */
     onTap?: (timeMs: number, toleranceMs: number) => void;
@@ -28,7 +28,7 @@ export function useGraphGestures(
     plotWidth: number,
     options: GraphGestureOptions
 ): ComposedGesture {
-    const { isZoomAnchoredAtEnd, onPanStart, onPanEnd, onZoomEnd, onTap } = options;
+    const { isLive, onMoveStart, onMoveEnd, onZoomEnd, onTap } = options;
     const panStartEndMs = useSharedValue(0);
     const pinchStart = useSharedValue({ spanMs: 0, focalMs: 0 });
 
@@ -37,31 +37,35 @@ export function useGraphGestures(
             .withTestId('graph-pan')
             .maxPointers(1)
             .activeOffsetX([-PAN_THRESHOLD_PX, PAN_THRESHOLD_PX])
+            .onBegin(() => {
+                if (!isLive) cancelAnimation(viewport.endMs);
+            })
             .onStart(() => {
                 panStartEndMs.set(viewport.endMs.get());
-                scheduleOnRN(onPanStart);
+                scheduleOnRN(onMoveStart);
             })
             .onUpdate(({ translationX }) => {
                 const spanMs = viewport.spanMs.get();
                 viewport.endMs.set(clampEndMs(viewport, panStartEndMs.get() - (translationX / plotWidth) * spanMs, spanMs));
             })
-            .onEnd(({ velocityX }) => {
+            .onEnd(({ velocityX }, isCompleted) => {
                 const spanMs = viewport.spanMs.get();
                 const earliestEndMs = clampEndMs(viewport, -Infinity, spanMs);
                 viewport.endMs.set(
                     withDecay({
-                        velocity: -velocityX,
+                        velocity: isCompleted ? -velocityX : 0,
                         deceleration: FLING_DECELERATION,
                         velocityFactor: spanMs / plotWidth,
                         clamp: [earliestEndMs, viewport.maximumMs.get()],
                     })
                 );
-                scheduleOnRN(onPanEnd);
+                scheduleOnRN(onMoveEnd);
             });
 
         const pinch = Gesture.Pinch()
             .withTestId('graph-pinch')
             .onStart(({ focalX }) => {
+                if (!isLive) scheduleOnRN(onMoveStart);
                 pinchStart.set({
                     spanMs: viewport.spanMs.get(),
                     focalMs: getTimeAtFraction(viewport, (focalX - plotLeft) / plotWidth),
@@ -71,13 +75,14 @@ export function useGraphGestures(
                 // When one finger lifts, the focal point jumps to the other one.
                 if (numberOfPointers < 2) return;
                 const { spanMs, focalMs } = pinchStart.get();
-                if (isZoomAnchoredAtEnd) {
+                if (isLive) {
                     viewport.spanMs.set(clampSpanMs(viewport, spanMs / scale));
                 } else {
                     setViewport(viewport, spanMs / scale, focalMs, (focalX - plotLeft) / plotWidth);
                 }
             })
             .onEnd(() => {
+                scheduleOnRN(onMoveEnd);
                 if (onZoomEnd) scheduleOnRN(onZoomEnd, viewport.spanMs.get());
             });
 
@@ -90,5 +95,5 @@ export function useGraphGestures(
             });
 
         return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
-    }, [viewport, plotLeft, plotWidth, isZoomAnchoredAtEnd, onPanStart, onPanEnd, onZoomEnd, onTap, panStartEndMs, pinchStart]);
+    }, [viewport, plotLeft, plotWidth, isLive, onMoveStart, onMoveEnd, onZoomEnd, onTap, panStartEndMs, pinchStart]);
 }

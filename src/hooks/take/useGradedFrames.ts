@@ -5,26 +5,18 @@ import { createTuning, isSameTuning } from '../../music/tuning';
 import { getTakeTuningSettings, type Take } from '../../storage/take';
 import { useRuntime } from '../app/useRuntime';
 
-/** A held stepper changes the tuning faster than this, so a long take is graded once, when the stepper is released. */
-const REGRADE_DELAY_MS = 120;
-
 /** Loads the take's frames once, and grades them again whenever its tuning changes. */
 export function useGradedFrames(take: Take): GradedFrames | 'LOADING' | 'FAILED' {
     const { takeRepository } = useRuntime();
     const [frames, setFrames] = useState<MeasuredFrames | 'LOADING' | 'FAILED'>('LOADING');
     const takeSettings = getTakeTuningSettings(take);
     const [gradedSettings, setGradedSettings] = useState(takeSettings);
+    if (!isSameTuning(takeSettings, gradedSettings)) setGradedSettings(takeSettings);
 
     const loadFrames = useEffectEvent(() => takeRepository.loadFrames(take));
     useEffect(() => {
         loadFrames().then(setFrames, () => setFrames('FAILED'));
     }, []);
-
-    useEffect(() => {
-        if (isSameTuning(takeSettings, gradedSettings)) return;
-        const timeout = setTimeout(() => setGradedSettings(takeSettings), REGRADE_DELAY_MS);
-        return () => clearTimeout(timeout);
-    }, [takeSettings, gradedSettings]);
 
     return useMemo(
         () => (typeof frames === 'string' ? frames : gradeFrames(frames, createTuning(gradedSettings))),

@@ -2,15 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { NoteFilter } from '../../analysis/noteFilter';
 import { filterNoteSegments, type NoteSegment } from '../../analysis/noteSegments';
-import type { AnalysisParams } from '../app/navigation';
+import { type AnalysisParams, createHighlightParams } from '../app/navigation';
 
 export interface NoteHighlight {
     filter: NoteFilter;
     segments: NoteSegment[];
     currentIndex: number;
     /** Moves by `offset` segments, wrapping around. */
-    stepBy: (offset: number) => void;
-    clear: () => void;
+    stepSegment: (offset: number) => void;
+    clearHighlight: () => void;
 }
 
 function parseNoteFilter(pitchClass: string = '', noteIndex: string = ''): NoteFilter | null {
@@ -18,28 +18,29 @@ function parseNoteFilter(pitchClass: string = '', noteIndex: string = ''): NoteF
     return /^\d+$/.test(pitchClass) ? { pitchClass: Number(pitchClass) } : null;
 }
 
-/** Returns the note that the route's parameters select, and calls `onSegmentChange` with the segment to show. */
+/** Returns the note that the route's parameters select. `onSelectSegment` runs on each request and step, not on a re-grade. */
 export function useNoteHighlight(
     allSegments: NoteSegment[],
-    onSegmentChange: (segment: NoteSegment) => void
+    onSelectSegment: (segment: NoteSegment) => void
 ): NoteHighlight | null {
-    const { pitchClass, noteIndex } = useLocalSearchParams<AnalysisParams>();
+    const { pitchClass, noteIndex, requestId } = useLocalSearchParams<AnalysisParams>();
     const filter = useMemo(() => parseNoteFilter(pitchClass, noteIndex), [pitchClass, noteIndex]);
     const segments = useMemo(() => (filter === null ? [] : filterNoteSegments(allSegments, filter)), [allSegments, filter]);
-    const [selection, setSelection] = useState({ segments, index: 0 });
-    if (selection.segments !== segments) setSelection({ segments, index: 0 });
+    const [selection, setSelection] = useState({ requestId, index: 0 });
+    if (selection.requestId !== requestId) setSelection({ requestId, index: 0 });
+    const currentIndex = Math.min(selection.index, segments.length - 1);
 
-    const showSegment = useEffectEvent(onSegmentChange);
-    useEffect(() => {
-        if (selection.segments.length > 0) showSegment(selection.segments[selection.index]);
-    }, [selection]);
+    const selectCurrentSegment = useEffectEvent(() => {
+        if (segments.length > 0) onSelectSegment(segments[currentIndex]);
+    });
+    useEffect(() => selectCurrentSegment(), [selection]);
 
     if (filter === null) return null;
     return {
         filter,
         segments,
-        currentIndex: selection.index,
-        stepBy: (offset) => setSelection({ segments, index: (selection.index + offset + segments.length) % segments.length }),
-        clear: () => router.setParams({ pitchClass: undefined, noteIndex: undefined }),
+        currentIndex,
+        stepSegment: (offset) => setSelection({ requestId, index: (currentIndex + offset + segments.length) % segments.length }),
+        clearHighlight: () => router.setParams(createHighlightParams(null)),
     };
 }

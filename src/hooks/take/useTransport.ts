@@ -17,7 +17,7 @@ export interface Transport {
     toggleRetuned: () => void;
     toggleLoop: () => void;
     /** Goes to the start of the loop, or else of the take. */
-    rewind: () => void;
+    seekToStart: () => void;
 }
 
 /** The Playback and Retune buttons share one playhead, so either continues where the other was. */
@@ -44,7 +44,7 @@ export function useTransport(take: Take, frames: GradedFrames, viewport: TimeVie
         retune.startRender(player.play);
     }
 
-    function rewind(): void {
+    function seekToStart(): void {
         const startMs = isLooping ? Math.max(0, getStartMs(viewport)) : 0;
         player.seek(startMs);
         setViewport(viewport, viewport.spanMs.get(), startMs, 0);
@@ -60,6 +60,6 @@ export function useTransport(take: Take, frames: GradedFrames, viewport: TimeVie
         toggleOriginal: () => (isPlayingOriginal ? player.pause() : player.play(originalUri)),
         toggleRetuned,
         toggleLoop: () => setIsLooping(!isLooping),
-        rewind,
+        seekToStart,
     };
 }

@@ -59,7 +59,6 @@ export const takesSlice = createSlice({
     },
 });
 
-export const { storeTake } = takesSlice.actions;
 export const { selectTakes, selectTakeById, selectTakesStatus } = takesSlice.selectors;
 
 export function createTakeChangeAction(change: TakeChange): UnknownAction {
@@ -67,7 +66,7 @@ export function createTakeChangeAction(change: TakeChange): UnknownAction {
         case 'LOADED':
             return takesSlice.actions.setTakes(change.takes);
         case 'STORED':
-            return storeTake(change.take);
+            return takesSlice.actions.storeTake(change.take);
         case 'REMOVED':
             return takesSlice.actions.removeTake(change.takeId);
     }

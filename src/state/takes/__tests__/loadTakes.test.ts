@@ -1,7 +1,7 @@
 import { createRepository, createSavedTake, createStorageServices, startTake } from '../../../../test/fixtures/takeStorage';
 import { createTestStore } from '../../../../test/fixtures/testStore';
 import { writeTakeRecord } from '../../../storage/takeRecords';
-import { selectTakes, selectTakesStatus, storeTake } from '../takesSlice';
+import { selectTakes, selectTakesStatus, takesSlice } from '../takesSlice';
 import { loadTakes } from '../takeThunks';
 
 describe('loadTakes', () => {
@@ -50,7 +50,7 @@ describe('storeTake', () => {
         const store = createTestStore(services);
         const olderTake = { ...take, id: 'older', createdAt: '2001-01-01T00:00:00.000Z' };
 
-        [take, olderTake, take].forEach((storedTake) => store.dispatch(storeTake(storedTake)));
+        [take, olderTake, take].forEach((storedTake) => store.dispatch(takesSlice.actions.storeTake(storedTake)));
 
         expect(selectTakes(store.getState())).toEqual([take, olderTake]);
     });

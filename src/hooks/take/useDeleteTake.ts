@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
-import type { TuningSettings } from '../../music/tuning';
 import { useAppDispatch } from '../../state/hooks';
-import { deleteTake, regradeTake } from '../../state/takes/takeThunks';
+import { deleteTake } from '../../state/takes/takeThunks';
 import type { Take } from '../../storage/take';
 import { useConfirmation } from '../app/useConfirmation';
 import { useSnackbar } from '../app/useSnackbar';
@@ -28,15 +27,4 @@ export function useDeleteTake(): (take: Take) => void {
             }),
         [dispatch, requestConfirmation, showSnackbar]
     );
-}
-
-/** Returns a function that saves another tuning for the take; null restores the one it was recorded with. */
-export function useRegradeTake(takeId: string): (tuningOverride: TuningSettings | null) => void {
-    const dispatch = useAppDispatch();
-    const showSnackbar = useSnackbar();
-    return (tuningOverride) => {
-        dispatch(regradeTake({ id: takeId, tuningOverride }))
-            .unwrap()
-            .catch(() => showSnackbar('The new tuning could not be saved for this take.'));
-    };
 }

@@ -5,25 +5,6 @@ import { computeNoteBins } from '../../analysis/histogram';
 import type { Tuning } from '../../music/tuning';
 import { useRuntime } from '../app/useRuntime';
 
-/** Returns whole seconds, so the caller renders once a second. The values stay when the recording stops. */
-export function useRecordingClock(): { elapsedSec: number; silenceRemainingSec: number | null } {
-    const { capture, recorder } = useRuntime();
-    const [elapsedSec, setElapsedSec] = useState(0);
-    const [silenceRemainingSec, setSilenceRemainingSec] = useState<number | null>(null);
-
-    useEffect(
-        () =>
-            capture.onChunk(() => {
-                const progress = recorder.getProgress();
-                if (progress === null) return;
-                setElapsedSec(Math.floor(progress.elapsedMs / 1000));
-                setSilenceRemainingSec(progress.silenceRemainingMs === null ? null : Math.ceil(progress.silenceRemainingMs / 1000));
-            }),
-        [capture, recorder]
-    );
-    return { elapsedSec, silenceRemainingSec };
-}
-
 /** About one second. */
 const TOTALS_INTERVAL_FRAMES = 86;
 
