@@ -20,8 +20,9 @@ const MARGIN_FRACTION = 0.1;
 /** Labels and floating controls sit above the highest note. */
 const TOP_MARGIN_RATIO = 2;
 
-/** An edge moves only when it is off by this much, so that vibrato does not shake the graph. */
-const HYSTERESIS_SEMITONES = 0.4;
+/** An edge moves only when it is off by this fraction of the range, so that the graph does not shake with every note. */
+const WIDENING_THRESHOLD = 0.06;
+const NARROWING_THRESHOLD = 0.25;
 
 /** Two frames this far apart must agree, so that a short detector error does not widen the range. */
 const SAMPLING_STRIDE = 4;
@@ -63,8 +64,11 @@ function fitAroundPitch(extent: PitchRange, centerPitch: number, radius: number,
     const margin = Math.max(MARGIN_SEMITONES, (extent.highPitch - extent.lowPitch) * MARGIN_FRACTION);
     const lowPitch = Math.min(centerPitch - radius, extent.lowPitch - margin);
     const highPitch = Math.max(centerPitch + radius, extent.highPitch + margin * TOP_MARGIN_RATIO);
-    const largestShift = Math.max(Math.abs(lowPitch - current.lowPitch), Math.abs(highPitch - current.highPitch));
-    return largestShift < HYSTERESIS_SEMITONES ? current : { lowPitch, highPitch };
+    const edgeGrowths = [current.lowPitch - lowPitch, highPitch - current.highPitch].map(
+        (growth) => growth / (highPitch - lowPitch)
+    );
+    const isCurrentValid = edgeGrowths.every((growth) => growth < WIDENING_THRESHOLD && -growth < NARROWING_THRESHOLD);
+    return isCurrentValid ? current : { lowPitch, highPitch };
 }
 
 /** The latest pitch ±3 semitones, wider while a leap is in view. */

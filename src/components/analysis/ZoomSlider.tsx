@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { useAppTheme } from '../../hooks/app/useAppTheme';
 import {
     getTimeAtFraction,
@@ -10,28 +10,28 @@ import {
     setViewport,
     type TimeViewport,
 } from '../../hooks/graph/timeViewport';
-import { useSampledValue } from '../../hooks/graph/useSampledValue';
+import { useThrottledValue } from '../../hooks/graph/useThrottledValue';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/layout';
 import { CompactText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { formatClock } from '../formatting/time';
 
-const ZOOM_LEVEL_RESOLUTION = 1 / 64;
+/** Rendering the slider on every frame would make a pinch stutter. */
+const UPDATE_INTERVAL_MS = 150;
 
 /** The zoom level is the number of times that the whole take has been halved. */
 export function ZoomSlider({ viewport, positionMs }: { viewport: TimeViewport; positionMs: SharedValue<number> }): ReactElement {
     const { palette } = useAppTheme();
     const maximumLevel = Math.log2(viewport.maximumSpanMs / MINIMUM_SPAN_MS);
-    const exactLevel = useDerivedValue(() => Math.log2(viewport.maximumSpanMs / viewport.spanMs.get()));
-    const level = useSampledValue(exactLevel, ZOOM_LEVEL_RESOLUTION, 0);
-    const spanMs = viewport.maximumSpanMs / 2 ** level;
-    const spanText = spanMs < 60_000 ? `${Math.floor(Math.round(spanMs) / 1000)} s` : formatClock(spanMs);
+    const spanMs = Math.round(useThrottledValue(viewport.spanMs, UPDATE_INTERVAL_MS, viewport.maximumSpanMs));
+    const level = Math.log2(viewport.maximumSpanMs / spanMs);
+    const spanText = spanMs < 60_000 ? `${Math.floor(spanMs / 1000)} s` : formatClock(spanMs);
 
     /** Zooms about the playhead while it is in view, and otherwise about the centre. */
-    function setLevel(newLevel: number): void {
+    function setSpan(newSpanMs: number): void {
         const playheadFraction = getViewFraction(viewport, positionMs.get());
         const anchorFraction = playheadFraction >= 0 && playheadFraction <= 1 ? playheadFraction : 0.5;
-        setViewport(viewport, viewport.maximumSpanMs / 2 ** newLevel, getTimeAtFraction(viewport, anchorFraction), anchorFraction);
+        setViewport(viewport, newSpanMs, getTimeAtFraction(viewport, anchorFraction), anchorFraction);
     }
 
     return (
@@ -40,15 +40,15 @@ export function ZoomSlider({ viewport, positionMs }: { viewport: TimeViewport; p
                 icon="magnify-minus-outline"
                 label="Zoom out"
                 color="textMuted"
-                disabled={level <= 0}
-                onPress={() => setLevel(level - 1)}
+                disabled={spanMs >= viewport.maximumSpanMs}
+                onPress={() => setSpan(viewport.spanMs.get() * 2)}
             />
             <Slider
                 testID="zoom-slider"
                 accessibilityLabel={`Zoom, ${spanText} in view`}
                 disabled={maximumLevel === 0}
                 value={maximumLevel === 0 ? 1 : level / maximumLevel}
-                onValueChange={(fraction) => setLevel(fraction * maximumLevel)}
+                onValueChange={(fraction) => setSpan(viewport.maximumSpanMs / 2 ** (fraction * maximumLevel))}
                 tapToSeek
                 minimumTrackTintColor={palette.primary}
                 maximumTrackTintColor={palette.outline}
@@ -59,8 +59,8 @@ export function ZoomSlider({ viewport, positionMs }: { viewport: TimeViewport; p
                 icon="magnify-plus-outline"
                 label="Zoom in"
                 color="textMuted"
-                disabled={level > maximumLevel - ZOOM_LEVEL_RESOLUTION}
-                onPress={() => setLevel(level + 1)}
+                disabled={spanMs <= MINIMUM_SPAN_MS}
+                onPress={() => setSpan(viewport.spanMs.get() / 2)}
             />
             <CompactText testID="zoom-span" variant="number" style={styles.span}>
                 {spanText}

@@ -15,29 +15,22 @@ const BAND_OPACITY = 0.13;
 const ACTIVE_BAND_OPACITY = 0.3;
 
 interface NoteLaneProps extends Lane {
-    toleranceCents: number;
+    bandHeight: number;
     activeNoteIndex?: SharedValue<number>;
 }
 
-/** The band is as high as the pure tolerance. */
-const NoteLane = memo(function NoteLane({ noteIndex, pitch, label, toleranceCents, activeNoteIndex }: NoteLaneProps): ReactElement {
+const NoteLane = memo(function NoteLane({ noteIndex, pitch, label, bandHeight, activeNoteIndex }: NoteLaneProps): ReactElement {
     const styles = useStyles();
     const { pitchViewport, plotHeight } = useGraphLayout();
     const position = useAnimatedStyle(() => ({
         transform: [{ translateY: getHeightFraction(pitchViewport, pitch) * plotHeight }],
     }));
-    const band = useAnimatedStyle(() => {
-        const pxPerCent = plotHeight / (pitchViewport.highPitch.get() - pitchViewport.lowPitch.get()) / CENTS_PER_SEMITONE;
-        return {
-            opacity: activeNoteIndex?.get() === noteIndex ? ACTIVE_BAND_OPACITY : BAND_OPACITY,
-            transform: [{ scaleY: Math.max(1, 2 * toleranceCents * pxPerCent) / LABEL_HEIGHT }],
-        };
-    });
+    const band = useAnimatedStyle(() => ({ opacity: activeNoteIndex?.get() === noteIndex ? ACTIVE_BAND_OPACITY : BAND_OPACITY }));
     const emphasis = useAnimatedStyle(() => ({ opacity: activeNoteIndex?.get() === noteIndex ? 1 : 0 }));
 
     return (
         <Animated.View testID={`lane-${noteIndex}`} style={[styles.lane, position]}>
-            <Animated.View style={[styles.band, band]} />
+            <Animated.View style={[styles.band, { height: bandHeight }, band]} />
             {label !== null && <CompactText>{label}</CompactText>}
             {label !== null && activeNoteIndex && (
                 <Animated.View aria-hidden style={[styles.activeLabel, emphasis]}>
@@ -59,15 +52,12 @@ interface NoteLanesProps {
 export function NoteLanes({ tuning, range, activeNoteIndex }: NoteLanesProps): ReactElement {
     const styles = useStyles();
     const { plotHeight } = useGraphLayout();
+    const pxPerCent = plotHeight / (range.highPitch - range.lowPitch) / CENTS_PER_SEMITONE;
+    const bandHeight = Math.max(1, 2 * tuning.settings.pureToleranceCents * pxPerCent);
     return (
         <View style={[styles.lanes, { height: plotHeight }]}>
             {computeLanes(tuning, range, plotHeight).map((lane) => (
-                <NoteLane
-                    key={lane.noteIndex}
-                    {...lane}
-                    toleranceCents={tuning.settings.pureToleranceCents}
-                    activeNoteIndex={activeNoteIndex}
-                />
+                <NoteLane key={lane.noteIndex} {...lane} bandHeight={bandHeight} activeNoteIndex={activeNoteIndex} />
             ))}
         </View>
     );
@@ -84,6 +74,6 @@ const useStyles = createStylesHook((palette) => ({
         justifyContent: 'center',
         paddingLeft: LABEL_INSET,
     },
-    band: { position: 'absolute', left: GUTTER_WIDTH, right: 0, height: LABEL_HEIGHT, backgroundColor: palette.pureFill },
+    band: { position: 'absolute', left: GUTTER_WIDTH, right: 0, backgroundColor: palette.pureFill },
     activeLabel: { position: 'absolute', left: LABEL_INSET, backgroundColor: palette.surface },
 }));

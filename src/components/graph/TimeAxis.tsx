@@ -41,7 +41,8 @@ const TimeTick = memo(function TimeTick({ label, offsetMs, originMs, rightInset 
         const x = getViewFraction(timeViewport, originMs.get() + offsetMs) * plotWidth;
         const lastX = plotWidth + rightInset - LABEL_HALF_WIDTH;
         const opacity = interpolate(x, [-LABEL_HALF_WIDTH, -1, lastX - 4, lastX], [0, 1, 1, 0], 'clamp');
-        return { opacity, transform: [{ translateX: x }] };
+        // A hidden tick keeps a constant style, which costs no update.
+        return { opacity, transform: [{ translateX: opacity > 0 ? x : 0 }] };
     });
     return (
         <Animated.View testID="time-tick" style={[styles.tick, position]}>
