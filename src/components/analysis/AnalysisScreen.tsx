@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { findNoteSegments, type NoteSegment } from '../../analysis/noteSegments';
 import { createHighlightParams } from '../../hooks/app/navigation';
-import { useSettings } from '../../hooks/app/useSettings';
 import { useWindowClass } from '../../hooks/app/useWindowClass';
 import { MINIMUM_SPAN_MS, setViewport, useTimeViewport } from '../../hooks/graph/timeViewport';
 import { useNoteHighlight } from '../../hooks/take/useNoteHighlight';
@@ -21,11 +20,10 @@ import { TransportControls } from './TransportControls';
 import { VibratoToggle } from './VibratoToggle';
 
 /** A highlighted segment fills at most this fraction of the view. */
-const SEGMENT_WIDTH_FRACTION = 0.7;
+const SEGMENT_WIDTH_FRACTION = 0.4;
 
 export function AnalysisScreen({ take, frames }: LoadedTakeProps): ReactElement {
     const { hasTwoColumns } = useWindowClass();
-    const { defaultZoomSec } = useSettings();
     const { settings, changeTuning, resetTuning } = useTakeTuning(take);
     const wholeSpanMs = Math.max(take.durationMs, MINIMUM_SPAN_MS);
     const viewport = useTimeViewport(wholeSpanMs, wholeSpanMs, wholeSpanMs);
@@ -33,8 +31,7 @@ export function AnalysisScreen({ take, frames }: LoadedTakeProps): ReactElement 
     const segments = useMemo(() => findNoteSegments(frames), [frames]);
 
     function showSegment({ startMs, endMs }: NoteSegment): void {
-        const closeSpanMs = Math.min(viewport.spanMs.get(), defaultZoomSec * 1000);
-        setViewport(viewport, Math.max(closeSpanMs, (endMs - startMs) / SEGMENT_WIDTH_FRACTION), (startMs + endMs) / 2, 0.5);
+        setViewport(viewport, (endMs - startMs) / SEGMENT_WIDTH_FRACTION, (startMs + endMs) / 2, 0.5);
         transport.player.seek(startMs);
     }
     const highlight = useNoteHighlight(segments, showSegment);

@@ -10,10 +10,11 @@ import { selectTakes } from '../../state/takes/takesSlice';
 import { MessageView } from '../common/MessageView';
 import { RecordButton } from '../common/RecordButton';
 import { Screen } from '../common/Screen';
-import { HeaderText, ScreenHeader } from '../common/ScreenHeader';
+import { ScreenHeader } from '../common/ScreenHeader';
 import { CENTERED_COLUMN_STYLE, ScrollColumn } from '../common/ScrollColumn';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TakeListLoader } from '../library/TakeListLoader';
+import { InstrumentButton } from '../tuning/InstrumentButton';
 import { DailyScoreCard } from './DailyScoreCard';
 import { Tendencies } from './Tendencies';
 
@@ -47,7 +48,7 @@ export function ProgressScreen(): ReactElement {
         <Screen
             header={
                 <ScreenHeader title="Progress">
-                    <HeaderText>{instrumentLabel}</HeaderText>
+                    <InstrumentButton />
                 </ScreenHeader>
             }
             hasTabBar
@@ -67,7 +68,7 @@ export function ProgressScreen(): ReactElement {
                     <MessageView
                         icon="chart-timeline-variant"
                         title={instrumentTakes.length > 0 ? `No takes in the last ${dayCount} days` : 'No progress to show yet'}
-                        message={`Record with the instrument set to ${instrumentLabel} to see your score by day and which notes tend to be sharp or flat.`}
+                        message={`Record a take with “${instrumentLabel}” chosen to see your score by day and the tendency of each note.`}
                     >
                         <RecordButton />
                     </MessageView>

@@ -12,15 +12,13 @@ import { CompactText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { describeDeviation, formatCents } from '../formatting/cents';
 
-/** Every semitone from the lowest of the ascending `bins` to the highest, with written C always in the first column. */
+/** The rows of semitones that hold the ascending `bins`, with written C always in the first column. */
 export function TendencyGrid({ bins, onSelect }: { bins: NoteBin[]; onSelect: (noteIndex: number) => void }): ReactElement {
     const styles = useStyles();
     const settings = useSettings();
     const columnCount = useWindowClass().isNarrow ? 4 : 6;
-    const lowestNoteIndex = bins[0].noteIndex;
-    const firstNoteIndex =
-        lowestNoteIndex - ((lowestNoteIndex + INSTRUMENTS[settings.instrument].transpositionSemitones) % columnCount);
-    const rowCount = Math.ceil((bins[bins.length - 1].noteIndex + 1 - firstNoteIndex) / columnCount);
+    const { transpositionSemitones } = INSTRUMENTS[settings.instrument];
+    const rowStartIndexes = new Set(bins.map(({ noteIndex }) => noteIndex - ((noteIndex + transpositionSemitones) % columnCount)));
 
     function renderCell(noteIndex: number): ReactElement {
         const name = formatNoteName(noteIndex, settings);
@@ -53,11 +51,9 @@ export function TendencyGrid({ bins, onSelect }: { bins: NoteBin[]; onSelect: (n
 
     return (
         <View style={styles.grid}>
-            {Array.from({ length: rowCount }, (_row, rowIndex) => (
-                <View key={rowIndex} style={styles.row}>
-                    {Array.from({ length: columnCount }, (_cell, columnIndex) =>
-                        renderCell(firstNoteIndex + rowIndex * columnCount + columnIndex)
-                    )}
+            {[...rowStartIndexes].map((startIndex) => (
+                <View key={startIndex} style={styles.row}>
+                    {Array.from({ length: columnCount }, (_cell, columnIndex) => renderCell(startIndex + columnIndex))}
                 </View>
             ))}
         </View>
