@@ -12,8 +12,11 @@ export interface PitchScale extends PitchRange {
     pxPerSemitone: number;
 }
 
-/** The ratio between neighbouring scales, which limits the stretch of a tile to 12%. */
+/** The ratio between neighbouring time scales, which limits the stretch of a tile to 12%. */
 const SCALE_RATIO = 2 ** (1 / 3);
+
+/** The vertical range moves with most notes, so it gets more tolerance before the tiles are redrawn. */
+const MAXIMUM_VERTICAL_STRETCH = 1.3;
 
 /** From 100 ms, for 2 s across a tablet, to 14 minutes, for the longest take on a narrow phone. */
 export const TILE_STEPS: TimeSteps = {
@@ -21,11 +24,15 @@ export const TILE_STEPS: TimeSteps = {
     minimumWidth: TILE_WIDTH / Math.sqrt(SCALE_RATIO),
 };
 
+function canShowRange(scale: PitchScale, range: PitchRange, pxPerSemitone: number): boolean {
+    const stretch = Math.max(pxPerSemitone / scale.pxPerSemitone, scale.pxPerSemitone / pxPerSemitone);
+    return stretch <= MAXIMUM_VERTICAL_STRETCH && scale.lowPitch <= range.lowPitch && scale.highPitch >= range.highPitch;
+}
+
 /** Returns `current` itself while it still covers `range` at about the right scale, so that no tile is redrawn. */
 export function fitPitchScale(range: PitchRange, height: number, current: PitchScale | null): PitchScale {
     const span = range.highPitch - range.lowPitch;
-    const pxPerSemitone = SCALE_RATIO ** Math.round(Math.log(height / span) / Math.log(SCALE_RATIO));
-    const isCurrentValid =
-        current?.pxPerSemitone === pxPerSemitone && current.lowPitch <= range.lowPitch && current.highPitch >= range.highPitch;
-    return isCurrentValid ? current : { pxPerSemitone, lowPitch: range.lowPitch - span / 2, highPitch: range.highPitch + span / 2 };
+    const pxPerSemitone = height / span;
+    if (current !== null && canShowRange(current, range, pxPerSemitone)) return current;
+    return { pxPerSemitone, lowPitch: range.lowPitch - span, highPitch: range.highPitch + span };
 }
