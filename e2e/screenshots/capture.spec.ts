@@ -2,6 +2,7 @@ import path from 'node:path';
 import { type Browser, type CDPSession, type Page, test } from '@playwright/test';
 import { THEME_IDS } from '../../src/storage/settings';
 import { SETTINGS_KEY } from '../../src/storage/settingsRepository';
+import { getDevToolsSession } from '../support/devToolsSession';
 import { APP_STATES } from './appStates';
 import { LIBRARY_STATES } from './libraryStates';
 import { LIVE_STATES } from './liveStates';
@@ -29,7 +30,7 @@ async function openTab(browser: Browser, samples?: string): Promise<BrowserTab> 
     const page = await browser.newPage();
     await page.goto(samples ? `/library?samples=${samples}` : '/library');
     await page.getByRole('tablist').waitFor({ timeout: 0 });
-    const session = await page.context().newCDPSession(page);
+    const session = await getDevToolsSession(page);
     return { page, session, initialItems: await page.evaluate(() => ({ ...localStorage })) };
 }
 

@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { getDevToolsSession } from './devToolsSession';
 
 /** A finger's horizontal path, in fractions of the element's width. */
 type FingerPath = [startFraction: number, endFraction: number];
@@ -12,7 +13,7 @@ interface GestureOptions {
 async function moveFingers(element: Locator, fingerPaths: FingerPath[], { moveCount = 12 }: GestureOptions): Promise<void> {
     await element.tap({ trial: true });
     const box = await element.evaluate((node) => node.getBoundingClientRect().toJSON());
-    const session = await element.page().context().newCDPSession(element.page());
+    const session = await getDevToolsSession(element.page());
     for (let moveIndex = 0; moveIndex <= moveCount; moveIndex++) {
         const touchPoints = fingerPaths.map(([startFraction, endFraction], id) => ({
             id,
