@@ -30,7 +30,7 @@ export function ControlPanel({ hardware, onAddSamples }: ControlPanelProps): Rea
     }
 
     return (
-        <SafeAreaView testID="dev-panel" edges={['left', 'right', 'bottom']} style={styles.panel}>
+        <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.panel}>
             <Pressable
                 role="button"
                 aria-label="Dev controls"

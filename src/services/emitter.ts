@@ -3,7 +3,6 @@ export type Unsubscribe = () => void;
 export interface Emitter<Event> {
     subscribe: (listener: (event: Event) => void) => Unsubscribe;
     emit: (event: Event) => void;
-    countListeners: () => number;
 }
 
 export function createEmitter<Event = void>(): Emitter<Event> {
@@ -16,6 +15,5 @@ export function createEmitter<Event = void>(): Emitter<Event> {
             };
         },
         emit: (event) => listeners.forEach((listener) => listener(event)),
-        countListeners: () => listeners.size,
     };
 }

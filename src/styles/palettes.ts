@@ -152,7 +152,7 @@ export const THEME_TOKENS: Record<ThemeId, ThemeTokens> = {
             record: '#A82424',
             onRecord: '#FFFFFF',
             error: '#A82424',
-            scrim: '#11182780',
+            scrim: '#2A211880',
         },
     },
     T5: {

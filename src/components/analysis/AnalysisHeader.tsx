@@ -32,7 +32,9 @@ export function AnalysisHeader({ take }: { take: Take }): ReactElement {
                     </HeaderText>
                     <AppIcon name="pencil-outline" size={18} color="onHeader" />
                 </View>
-                <HeaderText numberOfLines={2}>{details}</HeaderText>
+                <HeaderText numberOfLines={2} style={styles.details}>
+                    {details}
+                </HeaderText>
             </Touchable>
             {isNarrow ? (
                 <IconButton
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     title: { flex: 1, paddingVertical: SPACING.xs },
     nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     name: { flexShrink: 1 },
+    details: { fontSize: 12 },
     iconButton: { marginRight: -SPACING.md },
 });

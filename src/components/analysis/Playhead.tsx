@@ -15,7 +15,7 @@ export function Playhead({ positionMs }: { positionMs: SharedValue<number> }): R
         return { opacity: x < -1 ? 0 : 1, transform: [{ translateX: x }] };
     });
     return (
-        <Animated.View testID="playhead" style={[styles.playhead, position]}>
+        <Animated.View style={[styles.playhead, position]}>
             <View style={styles.handle} />
             <View style={styles.line} />
         </Animated.View>

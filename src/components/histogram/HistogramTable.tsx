@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     pitchClassColumn: { minWidth: 34 },
     noteColumn: { minWidth: 46 },
-    barColumn: { flex: 1 },
+    barColumn: { flex: 1, marginRight: SPACING.sm },
     numberColumn: { minWidth: 54, textAlign: 'right' },
     bar: { minWidth: 5, height: 22 },
 });

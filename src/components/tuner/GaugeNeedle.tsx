@@ -33,7 +33,7 @@ export function GaugeNeedle({ reading, scale }: { reading: TunerReading; scale: 
     };
     const side = reading.cents > 0 ? 'right' : 'left';
     return (
-        <Animated.View testID="needle" style={[styles.frame, frame, rotation]}>
+        <Animated.View style={[styles.frame, frame, rotation]}>
             <View style={[styles.needle, { width: NEEDLE_WIDTH * scale, backgroundColor: palette[color] }]} />
             {Math.abs(reading.cents) > FULL_SCALE_CENTS && (
                 <View testID="off-scale-marker" style={{ position: 'absolute', [side]: 0 }}>
