@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../styles/layout';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
@@ -13,6 +13,9 @@ interface RowProps {
     label: string;
 }
 
+/** An icon and one long word: a stepper's label takes two lines before the stepper moves under it. */
+const STEPPER_LABEL_WIDTH = 120;
+
 export function SettingsSection({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
     return (
         <View>
@@ -23,10 +26,10 @@ export function SettingsSection({ title, children }: PropsWithChildren<{ title: 
 }
 
 /** `children` sit at the end of the row, or under the label when both do not fit. */
-function SettingsRow({ icon, label, children }: PropsWithChildren<RowProps>): ReactElement {
+function SettingsRow({ icon, label, labelWidth, children }: PropsWithChildren<RowProps & { labelWidth?: number }>): ReactElement {
     return (
         <View style={styles.row}>
-            <View style={styles.label}>
+            <View style={[styles.label, { flexBasis: labelWidth }]}>
                 <AppIcon name={icon} />
                 <AppText style={styles.text}>{label}</AppText>
             </View>
@@ -51,8 +54,9 @@ export function SelectorRow({ icon, label, value, onPress }: RowProps & { value:
 }
 
 export function StepperRow({ icon, ...stepperProps }: RowProps & StepperProps): ReactElement {
+    const { fontScale } = useWindowDimensions();
     return (
-        <SettingsRow icon={icon} label={stepperProps.label}>
+        <SettingsRow icon={icon} label={stepperProps.label} labelWidth={STEPPER_LABEL_WIDTH * fontScale}>
             <Stepper {...stepperProps} />
         </SettingsRow>
     );
